@@ -13,7 +13,11 @@ export const positiveAmountSchema = amountSchema.pipe(
   z.string().refine(amount => compareAmounts(amount, '0') > 0, 'must be greater than 0'),
 );
 
-export const moneySchema = z.object({ currency: currencySchema, amount: amountSchema });
+/** A total may have more than the 16 digits of a single amount. */
+export const moneySchema = z.object({
+  currency: currencySchema,
+  amount: z.string().regex(/^-?\d+\.\d{2}$/),
+});
 export type Money = z.infer<typeof moneySchema>;
 
 export function sumAmounts(amounts: readonly string[]): string {

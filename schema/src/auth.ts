@@ -4,6 +4,8 @@ import { createLineSchema } from './text';
 
 export const CODE_LENGTH = 6;
 export const ONE_TIME_CODE_RESEND_DELAY_MS = 30_000;
+export const SESSION_IDLE_TIMEOUT_MS = 5 * 60_000;
+export const SESSION_TOTAL_TIMEOUT_MS = 30 * 60_000;
 
 const digitsSchema = z.string().overwrite(digits => digits.replace(/\s/g, ''));
 
