@@ -70,7 +70,7 @@ export default defineConfig(
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     languageOptions: {
-      parserOptions: { project: ['tsconfig.json', '*/tsconfig.json'] },
+      parserOptions: { project: ['tsconfig.json', '*/tsconfig.json', 'src/**/tsconfig.json'] },
     },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
