@@ -15,7 +15,7 @@ const nodeProject = {
       },
     ],
   },
-  transformIgnorePatterns: ['node_modules/(?!(uuid|p-limit|yocto-queue)/)'],
+  transformIgnorePatterns: ['node_modules/(?!(uuid|p-limit|yocto-queue|encoding-sniffer|@exodus)/)'],
 };
 
 module.exports = {
