@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './primitives';
-import { createTextSchema } from './text';
+import { createLineSchema, createTextSchema } from './text';
 
 export const MAX_COMMENT_LENGTH = 1000;
 export const MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024;
@@ -19,6 +19,8 @@ export const commentSchema = adminCommentInputSchema.extend({
   createdAt: instantSchema,
 });
 export type OrderComment = z.infer<typeof commentSchema>;
+
+export const attachmentQuerySchema = z.object({ fileName: createLineSchema(255) });
 
 export const attachmentSchema = z.object({
   id: idSchema,
