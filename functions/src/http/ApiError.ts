@@ -10,3 +10,8 @@ export class ApiError extends Error {
     super(message);
   }
 }
+
+/** The one answer for an id that is unknown and for an id that belongs to someone else. */
+export function createNotFoundError(entityName: string, id: string): ApiError {
+  return new ApiError('notFound', `${entityName} ${id} was not found`);
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { ApiError } from './ApiError';
+
+const SECRET_FIELD = /code|token|proof|signature|challenge|^device$/i;
+const MAX_VALUE_LENGTH = 60;
+const MAX_REPORTED_ISSUES = 5;
+
+function describeValue(field: string, value: unknown): string {
+  // An object or an array is never shown, because it could hold a secret field.
+  const isScalar = value === null || ['string', 'number', 'boolean'].includes(typeof value);
+  if (!isScalar || SECRET_FIELD.test(field)) return '';
+  const text = JSON.stringify(value);
+  return text.length > MAX_VALUE_LENGTH ? ` ${text.slice(0, MAX_VALUE_LENGTH)}…` : ` ${text}`;
+}
+
+/** An invalidRequest that names `field` and, unless the field is a secret, its value. */
+export function createFieldError(field: string, reason: string, value?: unknown): ApiError {
+  return new ApiError('invalidRequest', `${field}${describeValue(field, value)}: ${reason}`, {
+    field,
+  });
+}
+
+function convertIssue({ path, message, input }: z.core.$ZodIssue): ApiError {
+  return path.length > 0
+    ? createFieldError(z.core.toDotPath(path), message, input)
+    : createFieldError('body', message);
+}
+
+export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input, { reportInput: true });
+  if (result.success) return result.data;
+
+  const errors = result.error.issues.slice(0, MAX_REPORTED_ISSUES).map(convertIssue);
+  const message = errors.map(error => error.message).join('; ');
+  throw new ApiError('invalidRequest', message, errors[0]?.details);
+}
