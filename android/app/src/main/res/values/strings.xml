@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Paraphe</string>
+    <string name="app_name" translatable="false">Paraphe</string>
 </resources>
