@@ -1,0 +1,104 @@
+import { useIsFocused } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet } from 'react-native';
+import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { GUTTER, ITEM_GAP } from '../../constants/layout';
+import { useActivityRecorder } from '../../hooks/useActivityRecorder';
+import { useTheme } from '../../hooks/useTheme';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsUnlocked } from '../../store/slices/sessionSlice';
+import { AppWindow } from '../app/AppWindow';
+import { Heading } from './AppText';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+
+interface Props {
+  title: string;
+  /** A request is in flight: the sheet cannot be dismissed before its result is known. */
+  isBusy?: boolean;
+  /** Stays visible while the content scrolls. */
+  footer?: ReactNode;
+  children: ReactNode;
+  onClose(): void;
+}
+
+function SheetPanel({ title, isBusy, footer, children, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const recordActivity = useActivityRecorder();
+  const sheetRef = useRef<ActionSheetRef>(null);
+  // The library keeps the first render's gesture handlers, so they read the state from a ref.
+  const canClose = useRef(true);
+  useEffect(() => {
+    canClose.current = !isBusy;
+  }, [isBusy]);
+  useEffect(() => sheetRef.current?.show(), []);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      isModal={false}
+      gestureEnabled
+      disableElevation
+      drawUnderStatusBar={false}
+      enableGesturesInScrollView={false}
+      defaultOverlayOpacity={0.5}
+      backdropProps={{ accessible: false, tabIndex: -1, 'aria-hidden': true }}
+      containerStyle={{ ...styles.panel, backgroundColor: colors.card }}
+      indicatorStyle={{ ...styles.indicator, backgroundColor: colors.divider }}
+      onRequestClose={() => canClose.current}
+      onClose={onClose}
+    >
+      <Row style={styles.header}>
+        <Column fill>
+          <Heading>{title}</Heading>
+        </Column>
+        <IconButton icon={X} label={t('close')} isDisabled={isBusy} onPress={onClose} />
+      </Row>
+      <ScrollView
+        tabIndex={0}
+        style={styles.scroll}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        onScroll={recordActivity}
+      >
+        {children}
+      </ScrollView>
+      {footer && <Column style={styles.footer}>{footer}</Column>}
+    </ActionSheet>
+  );
+}
+
+/**
+ * Open while it is mounted. It is hidden while the app is locked or its screen is covered, so
+ * state that must survive, such as typed text, belongs to the parent.
+ */
+export function Sheet(props: Props): ReactElement | null {
+  const isFocused = useIsFocused();
+  const isUnlocked = useAppSelector(selectIsUnlocked);
+  if (!isFocused || !isUnlocked) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      onRequestClose={() => props.isBusy || props.onClose()}
+    >
+      <AppWindow>
+        <SheetPanel {...props} />
+      </AppWindow>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { borderTopLeftRadius: 24, borderTopRightRadius: 24 },
+  indicator: { width: 40, height: 4, marginTop: 10, marginBottom: 0 },
+  header: { paddingLeft: GUTTER, paddingRight: 6 },
+  scroll: { flexGrow: 0, flexShrink: 1 },
+  content: { gap: ITEM_GAP, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GUTTER },
+  footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GUTTER },
+});

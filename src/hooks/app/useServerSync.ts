@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { useGetProfileQuery, useUpdateProfileMutation } from '../../store/api/profileApi';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectCanRequest, selectLocale, selectProfile } from '../../store/selectors';
+import { selectPhase } from '../../store/slices/sessionSlice';
+import { synchronisePushToken } from '../../store/thunks/devices';
+import { useIsForeground } from '../useIsForeground';
+
+const POLLING_INTERVAL_MS = 30_000;
+const RECOVERY_INTERVAL_MS = 5_000;
+
+/** Polls `GET /me` in the foreground, and tells the server the language and the push token. */
+export function useServerSync(): void {
+  const dispatch = useAppDispatch();
+  const isForeground = useIsForeground();
+  const phase = useAppSelector(selectPhase);
+  const { isConnected, isServerReachable } = useAppSelector(state => state.connectivity);
+  const intervalMs = isServerReachable ? POLLING_INTERVAL_MS : RECOVERY_INTERVAL_MS;
+  useGetProfileQuery(undefined, {
+    skip: phase !== 'active' || !isConnected,
+    pollingInterval: isForeground ? intervalMs : 0,
+    // A listener applies the response, so a poll need not render the navigator.
+    selectFromResult: () => ({}),
+  });
+
+  const canRequest = useAppSelector(selectCanRequest);
+  const locale = useAppSelector(selectLocale);
+  const serverLocale = useAppSelector(state => selectProfile(state)?.locale ?? locale);
+  const [updateProfile] = useUpdateProfileMutation();
+  useEffect(() => {
+    if (canRequest && locale !== serverLocale) void updateProfile({ locale });
+  }, [canRequest, locale, serverLocale, updateProfile]);
+
+  const isPermissionGranted = useAppSelector(
+    state => state.capabilities.notificationPermission === 'granted',
+  );
+  useEffect(() => {
+    if (canRequest) void dispatch(synchronisePushToken(isPermissionGranted));
+  }, [canRequest, dispatch, isPermissionGranted]);
+}
