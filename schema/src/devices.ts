@@ -17,7 +17,11 @@ export type Device = z.infer<typeof deviceSchema>;
 export const deviceUpdateSchema = z.object({
   label: deviceLabelSchema.optional(),
   notificationsEnabled: z.boolean().optional(),
-  pushToken: z.string().min(1).max(4096).nullable().optional(),
+  pushToken: z
+    .string()
+    .regex(/^[ -~]{1,4096}$/, 'expected 1 to 4096 printable ASCII characters')
+    .nullable()
+    .optional(),
 });
 export type DeviceUpdate = z.infer<typeof deviceUpdateSchema>;
 

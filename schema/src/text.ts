@@ -3,6 +3,8 @@ import { z } from 'zod';
 // Bidirectional overrides and isolates can make a name display as a different one.
 const DIRECTION_OVERRIDE = /[\u202A-\u202E\u2066-\u2069]/;
 const CONTROL_CHARACTER = /(?![\t\r\n])\p{Cc}/u;
+// Half of an emoji, left by truncation. It has no UTF-8 form, so Firestore cannot store it.
+const LONE_SURROGATE = /\p{Cs}/u;
 const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
 
 /** Counts Unicode code points, so that an emoji counts as one character. */
@@ -19,6 +21,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .refine(text => VISIBLE_CHARACTER.test(text), 'must not be blank')
     .refine(text => countCharacters(text) <= maxLength, `must not exceed ${maxLength} characters`)
     .refine(text => !CONTROL_CHARACTER.test(text), 'must not contain control characters')
+    .refine(text => !LONE_SURROGATE.test(text), 'must not contain a lone surrogate')
     .meta({ minLength: 1, maxLength });
 }
 
