@@ -70,7 +70,9 @@ export default defineConfig(
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     languageOptions: {
-      parserOptions: { project: ['tsconfig.json', '*/tsconfig.json', 'src/**/tsconfig.json'] },
+      parserOptions: {
+        project: ['tsconfig.json', '*/tsconfig.json', '{dev,src}/**/tsconfig.json'],
+      },
     },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
@@ -87,6 +89,11 @@ export default defineConfig(
     files: ['App.tsx', 'src/**', 'dev/**'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    // Playwright reads a fixture's dependencies from its destructured first parameter.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   restrictImports(
     ['App.tsx', 'src/**'],

@@ -1,0 +1,67 @@
+@font-face {
+  font-family: Figtree-Regular;
+  src: url('../../assets/fonts/Figtree-Regular.ttf');
+}
+@font-face {
+  font-family: Figtree-Medium;
+  src: url('../../assets/fonts/Figtree-Medium.ttf');
+}
+@font-face {
+  font-family: Figtree-SemiBold;
+  src: url('../../assets/fonts/Figtree-SemiBold.ttf');
+}
+@font-face {
+  font-family: Sora-SemiBold;
+  src: url('../../assets/fonts/Sora-SemiBold.ttf');
+}
+@font-face {
+  font-family: Sora-Bold;
+  src: url('../../assets/fonts/Sora-Bold.ttf');
+}
+@font-face {
+  font-family: SplineSansMono-Medium;
+  src: url('../../assets/fonts/SplineSansMono-Medium.ttf');
+}
+
+:root {
+  color-scheme: light dark;
+  --background: #f5f4f0;
+  --card: #ffffff;
+  --text: #17212b;
+  --secondary-text: #5a6571;
+  --border: #dfddd6;
+  --primary: #17475e;
+  --primary-container: #e1ecf1;
+  --error: #a53a24;
+  --error-container: #f8e6e1;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --background: #0f171d;
+    --card: #19242d;
+    --text: #ecf0f2;
+    --secondary-text: #9fadb8;
+    --border: #2c3a45;
+    --primary: #8cc6e0;
+    --primary-container: #1e3441;
+    --error: #f2a08d;
+    --error-container: #3f221d;
+  }
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+body {
+  overflow: hidden;
+  background: var(--background);
+  -webkit-font-smoothing: antialiased;
+}
+#root {
+  display: flex;
+  flex-direction: column;
+}

@@ -1,0 +1,16 @@
+import type { ReactElement, ReactNode } from 'react';
+
+export function PanelCard({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <section className="card" aria-label={title}>
+      <h2>{title}</h2>
+      {children}
+    </section>
+  );
+}
