@@ -13,4 +13,7 @@ async function checkBundles(): Promise<void> {
   }
 }
 
-void checkBundles();
+checkBundles().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

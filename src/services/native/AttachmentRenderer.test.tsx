@@ -49,6 +49,13 @@ test('sends the file once the document is ready, and only the zoom when it chang
   expect(mockPostMessage.mock.calls).toEqual([[{ type: 'setZoom', zoomFactor: 2 }]]);
 });
 
+test('sends the file again when the document reloads', () => {
+  emitMessage({ type: 'ready' });
+  emitMessage({ type: 'ready' });
+
+  expect(mockPostMessage.mock.calls.filter(([{ type }]) => type === 'openFile')).toHaveLength(2);
+});
+
 test('forwards pageChanged, which cancels the opening timeout', () => {
   const pageEvent = { type: 'pageChanged', pageNumber: 1, pageCount: 3 };
   emitMessage(pageEvent);

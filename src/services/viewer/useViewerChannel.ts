@@ -9,7 +9,8 @@ export function useViewerChannel(
   { base64, mimeType, zoomFactor, backgroundColor, onEvent }: AttachmentRendererProps,
   postMessage: (serializedMessage: string) => void,
 ): (serializedMessage: string) => void {
-  const [isReady, setIsReady] = useState(false);
+  // A WebView whose native view is recreated loads the document again and needs every message again.
+  const [loadCount, setLoadCount] = useState(0);
   const [isOpening, setIsOpening] = useState(true);
   const sendMessage = useEffectEvent((message: HostMessage) =>
     postMessage(JSON.stringify(message)),
@@ -17,16 +18,16 @@ export function useViewerChannel(
   const reportTimeout = useEffectEvent(() => onEvent({ type: 'failed' }));
 
   useEffect(() => {
-    if (isReady) sendMessage({ type: 'setBackground', backgroundColor });
-  }, [isReady, backgroundColor]);
+    if (loadCount > 0) sendMessage({ type: 'setBackground', backgroundColor });
+  }, [loadCount, backgroundColor]);
 
   useEffect(() => {
-    if (isReady) sendMessage({ type: 'setZoom', zoomFactor });
-  }, [isReady, zoomFactor]);
+    if (loadCount > 0) sendMessage({ type: 'setZoom', zoomFactor });
+  }, [loadCount, zoomFactor]);
 
   useEffect(() => {
-    if (isReady) sendMessage({ type: 'openFile', base64, mimeType });
-  }, [isReady, base64, mimeType]);
+    if (loadCount > 0) sendMessage({ type: 'openFile', base64, mimeType });
+  }, [loadCount, base64, mimeType]);
 
   // A WebView too old to run pdf.js, or a file that blocks its parser, sends no message.
   useEffect(() => {
@@ -38,7 +39,7 @@ export function useViewerChannel(
   return serializedMessage => {
     const message: ViewerMessage = JSON.parse(serializedMessage);
     if (message.type === 'ready') {
-      setIsReady(true);
+      setLoadCount(count => count + 1);
       return;
     }
     if (message.type !== 'interacted') setIsOpening(false);

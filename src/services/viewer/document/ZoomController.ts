@@ -18,7 +18,10 @@ export class ZoomController {
     private readonly scroller: HTMLElement,
     private readonly content: HTMLElement,
   ) {
-    scroller.addEventListener('touchstart', () => (this.previousPinchDistance = undefined));
+    scroller.addEventListener('touchstart', event => {
+      this.previousPinchDistance = undefined;
+      this.handlePinch(event);
+    });
     scroller.addEventListener('touchmove', event => this.handlePinch(event), { passive: false });
   }
 

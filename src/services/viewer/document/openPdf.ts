@@ -6,15 +6,30 @@ import { FailingCMapFactory, InlineAssetFactory } from './pdfAssets';
 
 const MAX_PAGE_COUNT = 2000;
 
+/** `page.getTextContent` iterates a stream with `for await`, which iOS 16.4 does not support. */
+async function readPageText(page: PDFPageProxy): Promise<string> {
+  let text = '';
+  await page.streamTextContent().pipeTo(
+    new WritableStream<{ items: { str: string; hasEOL: boolean }[] }>({
+      write({ items }) {
+        for (const { str, hasEOL } of items) text += hasEOL ? `${str}\n` : str;
+      },
+    }),
+  );
+  return text;
+}
+
 function toPageSource(page: PDFPageProxy): PageSource {
   const { width, height } = page.getViewport({ scale: 1 });
 
-  function drawPage(canvas: HTMLCanvasElement, signal: AbortSignal): Promise<void> {
+  async function drawPage(canvas: HTMLCanvasElement, signal: AbortSignal): Promise<void> {
     const viewport = page.getViewport({ scale: canvas.width / width });
     const renderTask = page.render({ canvas, viewport });
     signal.addEventListener('abort', () => renderTask.cancel());
     // cleanup() frees the decoded images, which take tens of megabytes for a scanned page.
-    return renderTask.promise.finally(() => page.cleanup());
+    await renderTask.promise.finally(() => page.cleanup());
+    // A canvas's fallback content reaches screen readers but cannot be selected.
+    canvas.textContent = await readPageText(page);
   }
 
   return { width, height, drawPage };
