@@ -7,6 +7,7 @@ import { adminCircuitRoutes } from './circuits/circuitRoutes';
 import { adminDeviceRoutes, deviceRoutes } from './devices/deviceRoutes';
 import { enrolmentRoutes } from './devices/enrolmentRoutes';
 import { adminEvidenceRoutes, evidenceRoutes } from './evidence/evidenceRoutes';
+import { importRoutes } from './imports/importRoutes';
 import { adminOrderRoutes } from './orders/adminOrderRoutes';
 import { orderRoutes } from './orders/orderRoutes';
 import { adminOrganisationRoutes, profileRoutes } from './organisations/organisationRoutes';
@@ -33,6 +34,7 @@ export const routeTables = {
     ...adminEvidenceRoutes,
     ...adminAlertRoutes,
     ...adminAuditRoutes,
+    ...importRoutes,
   ],
 };
 

@@ -10,6 +10,7 @@ export * from './devices';
 export * from './errors';
 export * from './evidence';
 export * from './iban';
+export * from './imports';
 export * from './orders';
 export * from './organisations';
 export * from './pagination';

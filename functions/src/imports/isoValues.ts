@@ -1,0 +1,44 @@
+import { calendarDateSchema, normaliseAccountNumber } from '@paraphe/schema';
+import { z } from 'zod';
+
+/** An unsigned xs:decimal, which may also be written `+5`, `5.` or `.5`. */
+export const isoDecimalSchema = z
+  .string()
+  .regex(/^\+?(\d{1,40}(\.\d{0,40})?|\.\d{1,40})$/, 'expected an unsigned decimal such as 1250.00')
+  .overwrite(decimal => decimal.replace(/^\+|\.$/g, '').replace(/^\./, '0.'));
+
+/** An xs:date or xs:dateTime. The calendar date is taken as written, whatever the offset. */
+export const isoDateSchema = z
+  .string()
+  .overwrite(date => date.replace(/T[\d:.]+|(Z|[+-]\d\d:?\d\d)$/g, ''))
+  .pipe(calendarDateSchema);
+
+export const isoIdentifierSchema = z.string().max(140);
+
+export const isoAccountNumberSchema = isoIdentifierSchema.overwrite(normaliseAccountNumber);
+
+export const REMITTANCE_FIELDS = {
+  unstructuredRemittance: ['RmtInf/Ustrd'],
+  structuredRemittance: [
+    'RmtInf/Strd/RfrdDocInf/Nb',
+    'RmtInf/Strd/CdtrRefInf/Ref',
+    'RmtInf/Strd/AddtlRmtInf',
+  ],
+};
+
+export function getRemittanceText(
+  texts: Partial<Record<keyof typeof REMITTANCE_FIELDS, string>>,
+): string | undefined {
+  return texts.unstructuredRemittance ?? texts.structuredRemittance;
+}
+
+// A run of white space, control or direction characters, other than a single space.
+const IRREGULAR_SPACING = /(?! [!-~])[\s\p{Cc}\u202A-\u202E\u2066-\u2069]+/gu;
+
+/** Fits free text on one line of `maxLength` characters, without control or direction characters. */
+export function formatLine(text: string, maxLength: number): string {
+  const line = text.replace(IRREGULAR_SPACING, ' ').trim().normalize();
+  if (line.length <= maxLength) return line;
+  const characters = Array.from(line.slice(0, 2 * maxLength + 1));
+  return characters.length > maxLength ? `${characters.slice(0, maxLength - 1).join('')}…` : line;
+}
