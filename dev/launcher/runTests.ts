@@ -1,8 +1,9 @@
-import { getStackAddresses, PROJECT_ID, type StackAddresses } from '../addresses';
+import { getStackAddresses, type StackAddresses } from '../addresses';
 import { listBusyPorts } from './checkPrerequisites';
 import { exitWithError, runMain } from './childProcesses';
 import { findChromium } from './findChromium';
 import { runStage, type StageResult } from './runStage';
+import { getEmulatorEnvironment } from './startEmulators';
 import { startStack } from './startStack';
 
 const RUN_TIMEOUT_MS = 30 * 60_000;
@@ -24,12 +25,9 @@ runMain(async () => {
   const addresses = await findFreeAddresses();
   const env = {
     ...process.env,
+    ...getEmulatorEnvironment(addresses),
     CHROMIUM_PATH: findChromium(),
     PARAPHE_PORT_OFFSET: String(addresses.portOffset),
-    FIREBASE_AUTH_EMULATOR_HOST: new URL(addresses.authUrl).host,
-    FIRESTORE_EMULATOR_HOST: new URL(addresses.firestoreUrl).host,
-    GCLOUD_PROJECT: PROJECT_ID,
-    METADATA_SERVER_DETECTION: 'none',
   };
   const results: StageResult[] = [];
   const runStages = async (...commandLines: string[]): Promise<void> => {

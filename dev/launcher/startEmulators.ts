@@ -1,7 +1,8 @@
 import { appendFileSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { PROJECT_ID } from '../addresses';
+import { PROJECT_ID, type StackAddresses } from '../addresses';
 import { exitWithError, spawnChild } from './childProcesses';
+import { createTemporaryDirectory } from './createTemporaryDirectory';
 import { buildEmulatorConfig } from './emulatorConfig';
 import { getOutputDirectory } from './paths';
 
@@ -25,8 +26,25 @@ function createLoopbackEnvironment(outputDirectory: string): Record<string, stri
   };
 }
 
-/** Starts Auth, Firestore and Functions. Error lines go to the terminal, and all lines to a log. */
-export function startEmulators(portOffset: number, stateDirectory: string): Promise<void> {
+/** The variables that point firebase-admin at the emulators. */
+export function getEmulatorEnvironment({
+  authUrl,
+  firestoreUrl,
+}: StackAddresses): Record<string, string> {
+  return {
+    FIREBASE_AUTH_EMULATOR_HOST: new URL(authUrl).host,
+    FIRESTORE_EMULATOR_HOST: new URL(firestoreUrl).host,
+    GCLOUD_PROJECT: PROJECT_ID,
+    METADATA_SERVER_DETECTION: 'none',
+  };
+}
+
+/** The emulators run until this process exits. Error lines go to the terminal, all lines to a log. */
+export function startEmulators(
+  { portOffset }: StackAddresses,
+  emulatorNames: ('auth' | 'firestore' | 'functions')[],
+  stateDirectory = createTemporaryDirectory(),
+): Promise<void> {
   const outputDirectory = getOutputDirectory(portOffset);
   const logPath = join(outputDirectory, 'emulators.log');
   const env = {
@@ -46,7 +64,7 @@ export function startEmulators(portOffset: number, stateDirectory: string): Prom
 
   return new Promise((resolve, reject) => {
     const rejectStart = (reason: string): void => reject(new Error(`${reason}; see ${logPath}`));
-    const args = ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID];
+    const args = ['emulators:start', '--only', emulatorNames.join(), '--project', PROJECT_ID];
     spawnChild('firebase', args, { cwd: outputDirectory, env }, line => {
       appendFileSync(logPath, `${line}\n`);
       if (ERROR_LINE.test(line)) console.error(line);

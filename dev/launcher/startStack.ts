@@ -1,11 +1,9 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import type { StackAddresses } from '../addresses';
 import { type ReceivedEmail, SharedState } from '../functions/SharedState';
 import { loadSeed } from '../seed/loadSeed';
 import { buildFunctions } from './buildFunctions';
 import { checkPrerequisites } from './checkPrerequisites';
+import { createTemporaryDirectory } from './createTemporaryDirectory';
 import { startEmulators } from './startEmulators';
 import { startMailServer } from './startMailServer';
 import { startPushServer } from './startPushServer';
@@ -21,8 +19,7 @@ interface StackOptions {
 }
 
 function createSharedState(): SharedState {
-  const state = new SharedState(mkdtempSync(join(tmpdir(), 'paraphe-')));
-  process.on('exit', () => rmSync(state.directory, { recursive: true, maxRetries: 3 }));
+  const state = new SharedState(createTemporaryDirectory());
   state.writeValue('clockOffsetMs', 0);
   state.writeValue('emails', []);
   state.writeValue('isSeeded', false);
@@ -44,7 +41,9 @@ export async function startStack({ addresses, webMode, onEmail }: StackOptions):
   await buildFunctions(addresses.portOffset, webMode === 'watch');
   const [startWebServer] = await Promise.all([
     prepareWebServer(addresses, pushUrl, webMode),
-    startEmulators(addresses.portOffset, state.directory).then(() => loadSeed(addresses)),
+    startEmulators(addresses, ['auth', 'firestore', 'functions'], state.directory).then(() =>
+      loadSeed(addresses),
+    ),
   ]);
   // The seed moves the server clock, so the page is not served before its end.
   await startWebServer();
