@@ -37,7 +37,8 @@ export function createFunctions({
   // The apps answer preflight requests and verify tokens themselves.
   const httpsOptions = { ...options, cors: false, invoker: 'public' } as const;
   return {
-    signIn: onRequest(httpsOptions, apps.signIn),
+    // bcrypt comparisons share one thread: the default of 80 would queue for about 10 s.
+    signIn: onRequest({ ...httpsOptions, concurrency: 10 }, apps.signIn),
     enrolDevice: onRequest(httpsOptions, apps.enrolDevice),
     api: onRequest(httpsOptions, apps.api),
     // Each concurrent request can hold a 30 MB file in memory.

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, type SendCodeResponse } from '@paraphe/schema';
+import { recordAuditEvent } from '../audit/recordAuditEvent';
 import { assertUnlocked } from '../auth/attemptCounter';
 import { hashOneTimeCode } from '../auth/codeHash';
 import type { UserSession } from '../auth/sessions';
@@ -14,9 +15,10 @@ function maskEmail(email: string): string {
 }
 
 export async function sendOneTimeCode(
-  { firestore, clock, codeSecret, mailer }: RequestContext,
+  context: RequestContext,
   { user, session }: UserSession,
 ): Promise<SendCodeResponse> {
+  const { firestore, clock, codeSecret, mailer } = context;
   const now = clock.getCurrentTime();
   assertUnlocked(user, now);
 
@@ -28,7 +30,22 @@ export async function sendOneTimeCode(
   const snapshot = await getOneTimeCodes(firestore).doc(user.id).get();
   await updateOptimistically(snapshot, previousCode => issueOneTimeCode(previousCode, code, now));
 
-  // A failed send still counts towards the limits, which bound the guesses per hour.
-  await mailer.sendEmail(buildOneTimeCodeEmail(user, oneTimeCode));
+  try {
+    await mailer.sendEmail(buildOneTimeCodeEmail(user, oneTimeCode));
+  } catch (error) {
+    // Cancelling the code lifts the resend delay. The send still counts towards the hourly limit,
+    // which bounds the number of guesses.
+    await snapshot.ref.update({ codeHash: null });
+    throw error;
+  }
+
+  const batch = firestore.batch();
+  recordAuditEvent(context, batch, {
+    orgId: user.orgId,
+    userId: user.id,
+    action: 'enrolment.codeSent',
+    targetId: session.id,
+  });
+  await batch.commit();
   return { maskedEmail: maskEmail(user.email) };
 }

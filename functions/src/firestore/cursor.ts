@@ -2,8 +2,9 @@ import { createHash } from 'node:crypto';
 import { z } from 'zod';
 import { createFieldError } from '../http/parseInput';
 
+const wellFormedStringSchema = z.string().regex(/^\P{Cs}*$/u);
 const positionSchema = z.object({
-  sortValues: z.array(z.union([z.string(), z.number(), z.boolean(), z.null()])),
+  sortValues: z.array(z.union([wellFormedStringSchema, z.number(), z.boolean(), z.null()])),
   documentId: z.string().regex(/^[a-z\d][\w-]*$/i),
 });
 

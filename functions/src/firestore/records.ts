@@ -38,7 +38,7 @@ export interface SessionRecord {
 /** A user's latest one-time code. */
 export interface OneTimeCodeRecord {
   sessionId: string;
-  /** Null once the code has enrolled a device. */
+  /** Null once the code is used or cancelled. */
   codeHash: string | null;
   expiresAt: string;
   remainingAttempts: number;

@@ -20,10 +20,12 @@ export function createFieldError(field: string, reason: string, value?: unknown)
   });
 }
 
-function convertIssue({ path, message, input }: z.core.$ZodIssue): ApiError {
-  return path.length > 0
-    ? createFieldError(z.core.toDotPath(path), message, input)
-    : createFieldError('body', message);
+function convertIssue(issue: z.core.$ZodIssue): ApiError {
+  const { path, message, input } = issue;
+  if (path.length > 0) return createFieldError(z.core.toDotPath(path), message, input);
+  // A body that matches no member of a union is reported at the first member's invalid field.
+  const memberPath = issue.code === 'invalid_union' ? issue.errors[0]?.[0]?.path : undefined;
+  return createFieldError(z.core.toDotPath(memberPath ?? []) || 'body', message);
 }
 
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {

@@ -1,4 +1,4 @@
-import { buildSignInPayload, type DeviceCredentials } from '@paraphe/schema';
+import { buildSignInPayload, type DeviceCredentials, type SignInRequest } from '@paraphe/schema';
 import { requireSuccess } from './createTestClient';
 import { createTestKey } from './createTestKey';
 import { exchangeCustomToken } from './emulators';
@@ -17,14 +17,18 @@ async function openSession(server: TestServer, customToken: string) {
   return { idToken, sessionId, api: server.createClient('api', idToken) };
 }
 
-/** Signs in without a device, and returns the enrolment token with its client. */
-export async function startTestEnrolment(
+/** Sends POST signIn with the user's identifier and code, unless `overrides` replaces them. */
+export function sendSignIn(
   server: TestServer,
-  { identifier, personalCode }: TestUser,
+  { identifier, personalCode }: Pick<TestUser, 'identifier' | 'personalCode'>,
+  overrides: Partial<SignInRequest> = {},
 ) {
-  const { customToken } = await requireSuccess(
-    server.createClient('signIn').post('', { identifier, personalCode }),
-  );
+  return server.createClient('signIn').post('', { identifier, personalCode, ...overrides });
+}
+
+/** Signs in without a device, and returns the enrolment token with its client. */
+export async function startTestEnrolment(server: TestServer, user: TestUser) {
+  const { customToken } = await requireSuccess(sendSignIn(server, user));
   const idToken = await exchangeCustomToken(customToken);
   return { idToken, enrolDevice: server.createClient('enrolDevice', idToken) };
 }

@@ -6,9 +6,11 @@ import type {
   BankInput,
   Organisation,
   OrganisationInput,
+  TransactionInput,
   User,
   UserInput,
 } from '@paraphe/schema';
+import type { CollectionReference } from 'firebase-admin/firestore';
 import { requireSuccess } from './createTestClient';
 import type { TestServer } from './startTestServer';
 
@@ -50,8 +52,7 @@ export function createTestOrganisation(
   server: TestServer,
   overrides: Partial<OrganisationInput> = {},
 ): Promise<Organisation> {
-  const input = { ...ORGANISATION_INPUT, ...overrides };
-  return requireSuccess(server.admin.put(`/organisations/${randomUUID()}`, input));
+  return updateTestOrganisation(server, randomUUID(), overrides);
 }
 
 export async function createTestUser(
@@ -94,4 +95,41 @@ export async function createTestAccount(
   const bankId = overrides.bankId ?? (await createTestBank(server)).id;
   const path = `/organisations/${orgId}/accounts/${randomUUID()}`;
   return requireSuccess(server.admin.put(path, { ...ACCOUNT_INPUT, ...overrides, bankId }));
+}
+
+/** A user in an organisation of their own. */
+export async function createIsolatedUser(server: TestServer, overrides: Partial<UserInput> = {}) {
+  return createTestUser(server, (await createTestOrganisation(server)).id, overrides);
+}
+
+export function updateTestOrganisation(
+  server: TestServer,
+  orgId: string,
+  changes: Partial<OrganisationInput>,
+): Promise<Organisation> {
+  return requireSuccess(
+    server.admin.put(`/organisations/${orgId}`, { ...ORGANISATION_INPUT, ...changes }),
+  );
+}
+
+export function buildTransactionInput(overrides: Partial<TransactionInput> = {}): TransactionInput {
+  return {
+    id: randomUUID(),
+    bookingDate: '2030-03-11',
+    valueDate: '2030-03-11',
+    label: 'Card settlement',
+    amount: '120.00',
+    ...overrides,
+  };
+}
+
+/** Fills a collection up to a limit faster than the routes could. */
+export function insertDocuments(
+  collection: CollectionReference,
+  documentCount: number,
+  record: object,
+) {
+  const batch = collection.firestore.batch();
+  for (let index = 0; index < documentCount; index++) batch.create(collection.doc(), record);
+  return batch.commit();
 }
