@@ -43,7 +43,8 @@ function createViteConfig(addresses: StackAddresses, pushUrl: string, mode: stri
       minify: mode === 'production',
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
-      rolldownOptions: { moduleTypes },
+      // The libraries' 'use client' directives have no meaning without server components.
+      rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
     },
     server: { ...listener, warmup: { clientFiles: ['BrowserApp.tsx'] } },
     preview: listener,

@@ -58,7 +58,6 @@ export async function loadOrderHistory(
   for (const { daysAgo, scenarios } of ORDER_DAYS) {
     const date = addDays(today, -daysAgo);
     await setClock(date, '16:20');
-    await devClient.runHourlyJob();
     const orders: SubmittedOrder[] = [];
     for (const scenario of scenarios) {
       orders.push({ ...scenario, order: await submitSeedOrder(backOffice, scenario, date) });

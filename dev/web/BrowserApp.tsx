@@ -7,6 +7,7 @@ import { device } from './device/device';
 import { pageSettings } from './pageSettings';
 import { connectAppState } from './standIns/appState';
 import { attachmentDownloader } from './standIns/attachmentDownloader';
+import { disableBackHandler } from './standIns/backHandler';
 import { biometricSigner } from './standIns/biometricSigner';
 import { BlockSkeleton } from './standIns/BlockSkeleton';
 import { CssBlurOverlay } from './standIns/CssBlurOverlay';
@@ -20,6 +21,7 @@ import { NotificationBanner } from './system/NotificationBanner';
 const backend = createBackend({ ...pageSettings, apiKey: 'emulator' });
 connectAuthEmulator(backend.auth, pageSettings.authUrl, { disableWarnings: true });
 connectAppState();
+disableBackHandler();
 blockRequestsWhileOffline();
 
 const services: PlatformServices = {
