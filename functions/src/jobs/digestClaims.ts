@@ -7,13 +7,20 @@ const MAX_DIGEST_ALERTS = 5000;
 const MAX_RETRY_AGE_MS = 3 * 86_400_000;
 
 /** Claims the user's new unread alerts, so that overlapping runs cannot both send them. */
-export function claimDigestAlerts(firestore: Firestore, userId: string): Promise<AlertRecord[]> {
+export async function claimDigestAlerts(
+  firestore: Firestore,
+  userId: string,
+): Promise<AlertRecord[]> {
+  // The query stays outside the transaction, where its range lock would delay new alerts.
   const query = getAlerts(firestore, userId).where('isDigestPending', '==', true);
+  const { docs } = await query.limit(MAX_DIGEST_ALERTS).get();
+  if (docs.length === 0) return [];
   return firestore.runTransaction(async transaction => {
-    const { docs } = await transaction.get(query.limit(MAX_DIGEST_ALERTS));
-    for (const { ref } of docs) transaction.update(ref, { isDigestPending: false });
+    const snapshots = await transaction.getAll(...docs.map(document => document.ref));
+    const unclaimed = snapshots.filter(snapshot => snapshot.data()?.isDigestPending);
+    for (const { ref } of unclaimed) transaction.update(ref, { isDigestPending: false });
     // A released alert may have been read while it was claimed.
-    return docs.map(document => document.data()).filter(alert => !alert.read);
+    return unclaimed.flatMap(snapshot => snapshot.data() ?? []).filter(alert => !alert.read);
   });
 }
 
