@@ -1,6 +1,7 @@
 import firebaseConfig from '../firebase.dev.json';
 
 export const LOOPBACK_HOST = '127.0.0.1';
+export const LOOPBACK_ORIGIN = /^http:\/\/(127\.0\.0\.1|localhost):\d+$/;
 export const PROJECT_ID = 'demo-paraphe';
 const WEB_PORT = 5173;
 const MAX_PORT_OFFSET = 20_000;

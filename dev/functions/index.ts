@@ -3,12 +3,12 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { createFunctions, REGION } from '../../functions/src/createFunctions';
 import { createApp } from '../../functions/src/http/createApp';
+import { LOOPBACK_ORIGIN } from '../addresses';
 import { createDevAdapters } from './devAdapters';
 import { createDevRoutes } from './devRoutes';
 
-const corsOrigin = /^http:\/\/(127\.0\.0\.1|localhost):\d+$/;
 const { hourlyJob, ...httpFunctions } = createFunctions({
-  corsOrigin,
+  corsOrigin: LOOPBACK_ORIGIN,
   createAdapters: createDevAdapters,
 });
 
@@ -18,7 +18,7 @@ const devApp = createApp(
   devRoutes,
   { authenticate: () => Promise.resolve() },
   {
-    corsOrigin,
+    corsOrigin: LOOPBACK_ORIGIN,
     createDependencies: async () => ({
       ...createDevAdapters(),
       auth: getAuth(),

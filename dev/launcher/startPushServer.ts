@@ -1,7 +1,8 @@
+import cors from 'cors';
 import express from 'express';
 import { EventEmitter } from 'node:events';
 import { createServer } from 'node:http';
-import { LOOPBACK_HOST } from '../addresses';
+import { LOOPBACK_HOST, LOOPBACK_ORIGIN } from '../addresses';
 import { listenOnFreePort } from './listenOnFreePort';
 
 /**
@@ -10,7 +11,7 @@ import { listenOnFreePort } from './listenOnFreePort';
  */
 export async function startPushServer(): Promise<string> {
   const channels = new EventEmitter();
-  const app = express();
+  const app = express().use(cors({ origin: LOOPBACK_ORIGIN }));
   app.post('/:pushToken', express.json(), (request, response) => {
     channels.emit(request.path, request.body);
     response.json({});
@@ -21,8 +22,7 @@ export async function startPushServer(): Promise<string> {
     };
     channels.on(request.path, sendEvent);
     response.on('close', () => channels.off(request.path, sendEvent));
-    response.set({ 'Content-Type': 'text/event-stream', 'Access-Control-Allow-Origin': '*' });
-    response.flushHeaders();
+    response.type('text/event-stream').flushHeaders();
   });
   return `http://${LOOPBACK_HOST}:${await listenOnFreePort(createServer(app))}`;
 }

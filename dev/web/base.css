@@ -65,3 +65,8 @@ body {
   display: flex;
   flex-direction: column;
 }
+
+/* A phone's safe area: react-native-safe-area-context measures the padding of this element. */
+.framed [style*='safe-area-inset'] {
+  padding: 28px 0 12px !important;
+}

@@ -14,6 +14,7 @@ async function loadRootComponent(): Promise<ComponentType> {
   return (await import('./BrowserApp')).BrowserApp;
 }
 
+document.body.classList.toggle('framed', window.parent !== window);
 void loadRootComponent().then(component =>
   createRoot(document.getElementById('root') as HTMLElement).render(createElement(component)),
 );

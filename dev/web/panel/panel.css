@@ -117,7 +117,7 @@
 }
 
 .emails {
-  max-height: 170px;
+  max-height: 156px;
   margin: 0;
   padding: 0;
   overflow-y: auto;
