@@ -90,7 +90,8 @@ test.each([
   ],
   ['another XML vocabulary', '<html><body/></html>', 1, 'found no BkToCstmrStmt'],
   ['a missing end', XML.slice(0, XML.indexOf('</Stmt>')), 3, 'unclosed tag: Stmt'],
-  ['no content', '', 1, 'malformed XML'],
+  ['no content', '', 1, 'the request body is empty'],
+  ['CSV content', 'date;amount', 1, 'malformed XML'],
   [
     'Latin-1 bytes declared as UTF-8',
     Buffer.from(buildFile(wrapText('Stmt/Nm', 'Müller')), 'latin1'),

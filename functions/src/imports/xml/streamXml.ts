@@ -31,7 +31,7 @@ export function streamXml(bytes: Buffer, listener: ElementListener, errors: File
     text += chunk;
   };
 
-  parser.on('error', ({ message }) => throwSyntaxError(`malformed XML: ${message}`));
+  parser.on('error', ({ message }) => throwSyntaxError(`malformed XML: ${message.slice(0, 200)}`));
   parser.on('doctype', () => throwSyntaxError('a DOCTYPE is not allowed'));
   parser.on('text', appendText);
   parser.on('cdata', appendText);
@@ -46,6 +46,7 @@ export function streamXml(bytes: Buffer, listener: ElementListener, errors: File
     text = '';
   });
 
+  if (bytes.length === 0) throwSyntaxError('the request body is empty');
   const xml = decodeBuffer(bytes, { defaultEncoding: 'utf-8' });
   // The decoder substitutes U+FFFD for invalid bytes, which would silently corrupt a name.
   const invalidIndex = xml.indexOf(REPLACEMENT_CHARACTER);
