@@ -9,6 +9,10 @@ const PDFJS_DIRECTORY = 'node_modules/pdfjs-dist';
 /** The oldest engines that pdf.js's legacy build supports. */
 const TARGET_ENGINES = ['safari16.4', 'chrome118'];
 
+function encodeGzippedBase64(content: string | Buffer): string {
+  return gzipSync(content, { level: 9 }).toString('base64');
+}
+
 function readPdfAssets(): Record<string, string> {
   const fontDirectory = join(PDFJS_DIRECTORY, 'standard_fonts');
   const fontPaths = readdirSync(fontDirectory)
@@ -21,7 +25,7 @@ function readPdfAssets(): Record<string, string> {
   return Object.fromEntries(
     [...fontPaths, ...decoderPaths].map(path => [
       basename(path),
-      gzipSync(readFileSync(path), { level: 9 }).toString('base64'),
+      encodeGzippedBase64(readFileSync(path)),
     ]),
   );
 }
@@ -39,28 +43,18 @@ function bundleEntry(fileName: string, define?: Record<string, string>): string 
   return outputFiles.map(({ text }) => text).join('');
 }
 
-/**
- * One non-ASCII character makes Hermes store the whole document as UTF-16, and esbuild leaves those
- * of regular expression literals unescaped.
- */
-function escapeNonAscii(script: string): string {
-  return script.replace(
-    /[\u0080-\uffff]/g,
-    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
-}
-
 function toHashSource(content: string): string {
   return `'sha256-${createHash('sha256').update(content).digest('base64')}'`;
 }
 
 const style = bundleEntry('viewer.css');
-const script = escapeNonAscii(
-  bundleEntry('main.ts', { PDF_ASSETS: JSON.stringify(readPdfAssets()) }),
-);
+const mainScript = bundleEntry('main.ts', { PDF_ASSETS: JSON.stringify(readPdfAssets()) });
+const loaderScript = bundleEntry('loader.ts', {
+  MAIN_SCRIPT: JSON.stringify(encodeGzippedBase64(mainScript)),
+});
 const contentSecurityPolicy = [
   "default-src 'none'",
-  `script-src ${toHashSource(script)} 'wasm-unsafe-eval'`,
+  `script-src ${toHashSource(loaderScript)} ${toHashSource(mainScript)} 'wasm-unsafe-eval'`,
   `style-src ${toHashSource(style)}`,
   "base-uri 'none'",
   "form-action 'none'",
@@ -70,6 +64,6 @@ const html = `<!doctype html>
 <meta http-equiv="Content-Security-Policy" content="${contentSecurityPolicy}">
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
 <style>${style}</style>
-<script type="module">${script}</script>`;
+<script type="module">${loaderScript}</script>`;
 
 writeFileSync(join(VIEWER_DIRECTORY, 'viewer.generated.json'), JSON.stringify({ html }));

@@ -4,3 +4,8 @@ export function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
   for (let index = 0; index < bytes.length; index++) bytes[index] = binaryText.charCodeAt(index);
   return bytes;
 }
+
+export function decodeGzippedBase64(base64: string): Response {
+  const compressedStream = new Blob([decodeBase64(base64)]).stream();
+  return new Response(compressedStream.pipeThrough(new DecompressionStream('gzip')));
+}

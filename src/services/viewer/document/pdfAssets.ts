@@ -1,4 +1,4 @@
-import { decodeBase64 } from './decodeBase64';
+import { decodeGzippedBase64 } from './decodeBase64';
 import { reportFailure } from './hostChannel';
 
 /** pdf.js's standard fonts and wasm decoders by file name, gzipped, in base64. */
@@ -9,10 +9,7 @@ export class InlineAssetFactory {
   async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
     const base64 = PDF_ASSETS[filename];
     if (base64 === undefined) throw new Error(`asset ${filename} is not inlined`);
-    const stream = new Blob([decodeBase64(base64)])
-      .stream()
-      .pipeThrough(new DecompressionStream('gzip'));
-    return new Uint8Array(await new Response(stream).arrayBuffer());
+    return new Uint8Array(await decodeGzippedBase64(base64).arrayBuffer());
   }
 }
 
