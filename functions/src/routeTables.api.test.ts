@@ -143,7 +143,7 @@ describe.each(Object.entries(routeTables))('%s', (functionName, routes) => {
     }
 
     if (functionName !== 'signIn') {
-      test('refuses other callers, foreign ids and malformed ids, and writes nothing', async () => {
+      test('refuses other callers, foreign ids and malformed ids, and changes nothing', async () => {
         const documents = await dumpDatabase(server);
 
         await expectRefusedCallers();

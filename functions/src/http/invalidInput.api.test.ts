@@ -79,6 +79,7 @@ test.each([
   ['transactionList', 'toDate', '2030-04-02'],
   ['transactionList', 'limit', 101],
   ['transactionList', 'limit', 0],
+  ['transactionList', 'limit', 'all'],
   ['transactionList', 'cursor', 'abc'],
   ['auditList', 'userId', 'me'],
   ['auditList', 'toDate', '2029-12-31'],

@@ -20,19 +20,23 @@ export function createFieldError(field: string, reason: string, value?: unknown)
   });
 }
 
-function convertIssue(issue: z.core.$ZodIssue): ApiError {
-  const { path, message, input } = issue;
-  if (path.length > 0) return createFieldError(z.core.toDotPath(path), message, input);
+function convertIssue(issue: z.core.$ZodIssue, input: unknown): ApiError {
+  const { path, message } = issue;
+  // The value as it was sent, before the schema trimmed or coerced it.
+  const value = path.reduce<unknown>((parent, key) => Object(parent)[key], input);
+  if (path.length > 0) return createFieldError(z.core.toDotPath(path), message, value);
   // A body that matches no member of a union is reported at the first member's invalid field.
   const memberPath = issue.code === 'invalid_union' ? issue.errors[0]?.[0]?.path : undefined;
   return createFieldError(z.core.toDotPath(memberPath ?? []) || 'body', message);
 }
 
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
-  const result = schema.safeParse(input, { reportInput: true });
+  const result = schema.safeParse(input);
   if (result.success) return result.data;
 
-  const errors = result.error.issues.slice(0, MAX_REPORTED_ISSUES).map(convertIssue);
+  const errors = result.error.issues
+    .slice(0, MAX_REPORTED_ISSUES)
+    .map(issue => convertIssue(issue, input));
   const message = errors.map(error => error.message).join('; ');
   throw new ApiError('invalidRequest', message, errors[0]?.details);
 }

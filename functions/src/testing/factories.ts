@@ -28,7 +28,7 @@ export const ORGANISATION_INPUT: OrganisationInput = {
   protocolContractActive: true,
 };
 
-export const ACCOUNT_INPUT: Omit<AccountInput, 'bankId'> = {
+const ACCOUNT_INPUT: Omit<AccountInput, 'bankId'> = {
   label: 'Operating account',
   iban: 'FR1420041010050500013M02606',
   currency: 'EUR',

@@ -1,12 +1,12 @@
 import type { AccessFixture } from './createAccessFixture';
 
-export interface CaseRequest {
+interface CaseRequest {
   params?: Record<string, string>;
   query?: Record<string, string>;
   body?: unknown;
 }
 
-export interface RouteCase {
+interface RouteCase {
   isApproverOnly?: boolean;
   /**
    * Builds a request from the caller's own fixture that refers to the ids in `target`. It must
