@@ -76,7 +76,7 @@ export interface DownloadRequest {
 }
 
 /** `base64` is the response body. For an error status it is the error document, or empty. */
-export interface DownloadResult {
+interface DownloadResult {
   httpStatus: number;
   base64: string;
 }
