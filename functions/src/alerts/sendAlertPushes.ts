@@ -1,22 +1,11 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import type { PushSender, RequestContext } from '../context';
-import { getDevices } from '../firestore/collections';
-import type { DeviceRecord } from '../firestore/records';
 import { logFailure } from '../http/logFailure';
 import type { AlertRecord } from './alertStore';
+import { readActiveDevices } from './readActiveDevices';
 
 /** Pushes are awaited because the platform may suspend the instance after the response. */
 const PUSH_TIMEOUT_MS = 2000;
-const MAX_ACTIVE_DEVICES = 100;
-
-export async function readActiveDevices(
-  firestore: Firestore,
-  userId: string,
-): Promise<DeviceRecord[]> {
-  const query = getDevices(firestore, userId).where('revoked', '==', false);
-  const { docs } = await query.limit(MAX_ACTIVE_DEVICES).get();
-  return docs.map(document => document.data());
-}
 
 function logPushFailure(error: unknown): void {
   logFailure('push', error);
@@ -51,7 +40,7 @@ export async function sendAlertPushes(
     const userAlerts = alerts.filter(alert => alert.userId === userId);
     return sendUserPushes(firestore, pushSender, userId, userAlerts).catch(logPushFailure);
   });
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise((_resolve, reject) => {
     timer = setTimeout(
       () => reject(new Error(`push exceeded ${PUSH_TIMEOUT_MS} ms`)),

@@ -17,7 +17,7 @@ export async function addComment(
   { id, body }: CommentInput,
 ): Promise<OrderComment> {
   const reference = getComments(context.firestore, access).doc(id);
-  await updateOrder(context, access, (storedOrder, now, transaction) => {
+  await updateOrder(context, access, ({ storedOrder, now, transaction }) => {
     const order = requireVisibleOrder(storedOrder, access);
     if (order.commentIds.includes(id)) return null;
     if (order.commentIds.length >= MAX_COMMENTS) {

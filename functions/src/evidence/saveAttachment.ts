@@ -1,10 +1,9 @@
 import type { Attachment } from '@paraphe/schema';
-import type { Transaction } from 'firebase-admin/firestore';
 import type { RequestContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import { getAttachments, getOrderReference } from '../orders/orderCollections';
-import type { OrderAccess, OrderChange, OrderRecord } from '../orders/orderRecord';
-import { updateOrder } from '../orders/orderTransaction';
+import type { OrderAccess, OrderChange } from '../orders/orderRecord';
+import { updateOrder, type OrderAttempt } from '../orders/orderTransaction';
 import { readSubmissionFacts } from '../orders/readSubmissionFacts';
 import { applyEdit, getOrderInput } from '../orders/rules/applyEdit';
 import { requireVisibleOrder } from '../orders/rules/visibility';
@@ -21,10 +20,9 @@ const MAX_ATTACHMENTS = 100;
 /** A new or renamed attachment is an edit: it changes the evidence that the signers relied on. */
 async function computeAttachmentEdit(
   context: RequestContext,
-  transaction: Transaction,
   access: OrderAccess,
-  storedOrder: OrderRecord | undefined,
   attachment: AttachmentRecord,
+  { storedOrder, now, transaction }: OrderAttempt,
 ): Promise<{ record: AttachmentRecord; change: OrderChange | null }> {
   const { id, fileName, mimeType, sizeBytes, sha256 } = attachment;
   const order = requireVisibleOrder(storedOrder, access);
@@ -44,7 +42,7 @@ async function computeAttachmentEdit(
   }
   const input = getOrderInput(order);
   const facts = await readSubmissionFacts(context, transaction, access, input);
-  const edit = applyEdit({ ...order, attachmentIds }, input, facts, context.clock.getCurrentTime());
+  const edit = applyEdit({ ...order, attachmentIds }, input, facts, now);
   const details = { ...edit.audit.details, attachmentId: id, fileName, mimeType, sizeBytes };
   return {
     record: { ...attachment, createdAt: (stored ?? attachment).createdAt },
@@ -58,27 +56,22 @@ export async function saveAttachment(
   upload: AttachmentUpload,
 ): Promise<Attachment> {
   const { firestore, clock } = context;
-  const attachment = createAttachmentRecord(access.orderId, upload, clock.getCurrentTime());
+  const now = clock.getCurrentTime();
+  const attachment = createAttachmentRecord(access.orderId, upload, now);
 
   // A dry run comes first, so that a refused or repeated upload writes no chunk.
   const dryRun = await firestore.runTransaction(
     async transaction => {
-      const snapshot = await transaction.get(getOrderReference(firestore, access));
-      return computeAttachmentEdit(context, transaction, access, snapshot.data(), attachment);
+      const storedOrder = (await transaction.get(getOrderReference(firestore, access))).data();
+      return computeAttachmentEdit(context, access, attachment, { storedOrder, now, transaction });
     },
     { readOnly: true },
   );
   if (dryRun.change) {
     await writeChunks(firestore, access.orgId, attachment, upload.bytes);
-    await updateOrder(context, access, async (order, _now, transaction) => {
-      const { record, change } = await computeAttachmentEdit(
-        context,
-        transaction,
-        access,
-        order,
-        attachment,
-      );
-      if (change) transaction.set(getAttachments(firestore, access).doc(record.id), record);
+    await updateOrder(context, access, async attempt => {
+      const { record, change } = await computeAttachmentEdit(context, access, attachment, attempt);
+      if (change) attempt.transaction.set(getAttachments(firestore, access).doc(record.id), record);
       return change;
     });
   }

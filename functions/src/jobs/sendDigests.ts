@@ -1,7 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 import { getAllAlerts } from '../alerts/alertStore';
-import { readActiveDevices } from '../alerts/sendAlertPushes';
+import { readActiveDevices } from '../alerts/readActiveDevices';
 import type { RequestContext } from '../context';
 import { getUsers } from '../firestore/collections';
 import { readAllPages } from '../firestore/readAllPages';

@@ -19,7 +19,7 @@ export function commitDecision(
   const access = getApproverAccess(caller, request.snapshot.id);
   const signatureReference = getSignatures(context.firestore, access).doc(getSignatureId(decision));
 
-  return runOrderTransaction(context, access, async (storedOrder, now, transaction) => {
+  return runOrderTransaction(context, access, async ({ storedOrder, now, transaction }) => {
     const order = requireVisibleOrder(storedOrder, access);
     const storedSignature = order.signatureIds.includes(signatureReference.id)
       ? (await transaction.get(signatureReference)).data()

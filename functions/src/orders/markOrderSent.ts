@@ -5,7 +5,7 @@ import { applySending } from './rules/applySending';
 import { requireVisibleOrder } from './rules/visibility';
 
 export function markOrderSent(context: RequestContext, access: OrderAccess): Promise<OrderRecord> {
-  return updateOrder(context, access, (storedOrder, now) =>
+  return updateOrder(context, access, ({ storedOrder, now }) =>
     applySending(requireVisibleOrder(storedOrder, access), now),
   );
 }

@@ -10,15 +10,18 @@ import type { OrderChange, OrderKey, OrderRecord } from './orderRecord';
 import { listEligibleSigners } from './rules/eligibility';
 import { listParticipants } from './rules/visibility';
 
-/** Co-signers of one order abort each other, and the default of 5 attempts fails some of them. */
+/** Twice the SDK's default, because the transactions of co-signers of one order abort each other. */
 const MAX_TRANSACTION_ATTEMPTS = 10;
 
+export interface OrderAttempt {
+  storedOrder: OrderRecord | undefined;
+  /** Taken after the order was locked, so a wait for the lock counts towards expiry. */
+  now: Date;
+  transaction: Transaction;
+}
+
 /** Returns null to write nothing. It runs again whenever the transaction is retried. */
-type OrderUpdate = (
-  storedOrder: OrderRecord | undefined,
-  now: Date,
-  transaction: Transaction,
-) => Promise<OrderChange | null> | OrderChange | null;
+type OrderUpdate = (attempt: OrderAttempt) => Promise<OrderChange | null> | OrderChange | null;
 
 export interface CommittedOrder {
   order: OrderRecord;
@@ -61,7 +64,8 @@ export function runOrderTransaction(
   return firestore.runTransaction(
     async transaction => {
       const snapshot = await transaction.get(getOrderReference(firestore, key));
-      const change = await computeChange(snapshot.data(), clock.getCurrentTime(), transaction);
+      const now = clock.getCurrentTime();
+      const change = await computeChange({ storedOrder: snapshot.data(), now, transaction });
       return change
         ? writeOrderChange(context, transaction, key, change)
         : { order: requireDocument(snapshot, 'order'), alerts: [] };

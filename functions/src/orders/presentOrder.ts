@@ -1,25 +1,18 @@
 import type { AdminOrder, OrderStep, OrderSummary } from '@paraphe/schema';
 import type { OrderRecord, StepRecord } from './orderRecord';
+import { getOrderInput } from './rules/applyEdit';
 import { getCannotSignReason, listAwaitedSigners, listRevisionSigners } from './rules/eligibility';
 import { getStatusAt } from './rules/orderStatus';
 
 export function presentOrder(order: OrderRecord, now: Date): AdminOrder {
   return {
     id: order.id,
+    ...getOrderInput(order),
     orgId: order.orgId,
     circuitId: order.circuitId,
-    preparerId: order.preparerId,
     preparerName: order.preparerName,
-    debitAccountId: order.debitAccountId,
     debitAccountLabel: order.debitAccountLabel,
     debitAccountMaskedNumber: order.debitAccountMaskedNumber,
-    beneficiaryName: order.beneficiaryName,
-    beneficiaryIban: order.beneficiaryIban,
-    beneficiaryVerification: order.beneficiaryVerification,
-    amount: order.amount,
-    currency: order.currency,
-    executionDate: order.executionDate,
-    reference: order.reference,
     status: getStatusAt(order, now),
     revision: order.revision,
     currentStep: order.currentStep,

@@ -1,25 +1,22 @@
 import type { OrderInput } from '@paraphe/schema';
-import type { Transaction } from 'firebase-admin/firestore';
 import type { RequestContext } from '../context';
 import { getDuplicateLock } from '../warnings/duplicateLock';
 import type { OrderChange, OrderKey, OrderRecord } from './orderRecord';
-import { updateOrder } from './orderTransaction';
+import { updateOrder, type OrderAttempt } from './orderTransaction';
 import { readSubmissionFacts } from './readSubmissionFacts';
 import { applyOrderInput } from './rules/applyOrderInput';
 
 async function submitOrder(
   context: RequestContext,
-  transaction: Transaction,
   key: OrderKey,
-  storedOrder: OrderRecord | undefined,
   input: OrderInput,
+  { storedOrder, now, transaction }: OrderAttempt,
 ): Promise<OrderChange | null> {
-  const duplicateLock = getDuplicateLock(context.firestore, key.orgId, input);
-  await transaction.get(duplicateLock);
+  const lock = getDuplicateLock(context.firestore, key.orgId, input);
+  await transaction.get(lock);
   const facts = await readSubmissionFacts(context, transaction, key, input);
-  const change = applyOrderInput(storedOrder, input, facts, context.clock.getCurrentTime());
-  if (change)
-    transaction.set(duplicateLock, { orderId: key.orderId, revision: change.order.revision });
+  const change = applyOrderInput(storedOrder, input, facts, now);
+  if (change) transaction.set(lock, { orderId: key.orderId, revision: change.order.revision });
   return change;
 }
 
@@ -29,9 +26,7 @@ export function saveOrder(
   key: OrderKey,
   input: OrderInput,
 ): Promise<OrderRecord> {
-  return updateOrder(context, key, (storedOrder, _now, transaction) =>
-    submitOrder(context, transaction, key, storedOrder, input),
-  );
+  return updateOrder(context, key, attempt => submitOrder(context, key, input, attempt));
 }
 
 /** As `saveOrder`, but leaves an existing order as it is, whatever happened to it since. */
@@ -41,9 +36,9 @@ export async function createOrderIfAbsent(
   input: OrderInput,
 ): Promise<{ order: OrderRecord; isCreated: boolean }> {
   let isCreated = false;
-  const order = await updateOrder(context, key, (storedOrder, _now, transaction) => {
-    isCreated = !storedOrder;
-    return storedOrder ? null : submitOrder(context, transaction, key, undefined, input);
+  const order = await updateOrder(context, key, attempt => {
+    isCreated = !attempt.storedOrder;
+    return isCreated ? submitOrder(context, key, input, attempt) : null;
   });
   return { order, isCreated };
 }

@@ -29,7 +29,7 @@ export async function updateMatchingOrders(
         const committed = await runOrderTransaction(
           context,
           { orgId, orderId: id },
-          (order, now) => (order ? applyRule(order, now) : null),
+          ({ storedOrder, now }) => (storedOrder ? applyRule(storedOrder, now) : null),
         );
         return committed.alerts;
       } catch (error) {

@@ -1,4 +1,4 @@
-import { orderInputSchema, type OrderInput } from '@paraphe/schema';
+import type { OrderInput } from '@paraphe/schema';
 import { ApiError } from '../../http/ApiError';
 import { computeWarnings, type PaymentHistory } from '../../warnings/computeWarnings';
 import type { OrderChange, OrderKey, OrderRecord } from '../orderRecord';
@@ -19,11 +19,19 @@ export interface SubmissionFacts {
 }
 
 /** The input that produced the current revision. */
-export function getOrderInput(order: OrderRecord): OrderInput {
-  return orderInputSchema.parse({
-    ...order,
+export function getOrderInput(order: OrderRecord): Required<OrderInput> {
+  return {
+    preparerId: order.preparerId,
+    debitAccountId: order.debitAccountId,
+    beneficiaryName: order.beneficiaryName,
+    beneficiaryIban: order.beneficiaryIban,
+    beneficiaryVerification: order.beneficiaryVerification,
+    amount: order.amount,
+    currency: order.currency,
+    executionDate: order.executionDate,
+    reference: order.reference,
     status: order.status === 'draft' ? 'draft' : 'pending',
-  });
+  };
 }
 
 function assertEditable(order: OrderRecord, input: OrderInput, now: Date): void {

@@ -9,7 +9,7 @@ export const FRENCH_IBAN = 'FR1420041010050500013M02606';
 export const GERMAN_IBAN = 'DE89370400440532013000';
 export const LITHUANIAN_IBAN = 'LT121000011101001000';
 
-export function createSequentialId(index: number) {
+function createSequentialId(index: number) {
   return `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
 }
 
@@ -120,7 +120,7 @@ export function buildDecision(
   };
 }
 
-export function requireChange(change: OrderChange | null) {
+function requireChange(change: OrderChange | null) {
   if (!change) throw new Error('expected the rule to change the order');
   return change;
 }
