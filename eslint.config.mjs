@@ -71,7 +71,7 @@ export default defineConfig(
     ignores: TEST_FILES,
     languageOptions: {
       parserOptions: {
-        project: ['tsconfig.json', '*/tsconfig.json', '{dev,src}/**/tsconfig.json'],
+        project: ['tsconfig.json', '*/tsconfig.json', 'src/**/tsconfig.json'],
       },
     },
     rules: {

@@ -73,6 +73,6 @@ export function startEmulators(
     }).once('close', (exitCode, signal) =>
       exitWithError(`The Firebase CLI exited with ${signal ?? exitCode}; see ${logPath}`),
     );
-    setTimeout(rejectStart, START_TIMEOUT_MS, `No emulators after ${START_TIMEOUT_MS} ms`).unref();
+    setTimeout(rejectStart, START_TIMEOUT_MS, `No emulators after ${START_TIMEOUT_MS} ms`);
   });
 }

@@ -9,6 +9,13 @@ import {
 } from './deviceStore';
 import { Emitter } from './Emitter';
 
+declare global {
+  interface Window {
+    /** The entry point for the end-to-end tests. */
+    simulatedDevice: SimulatedDevice;
+  }
+}
+
 const MAX_NOTIFICATIONS = 50;
 
 /** One phone's storage and operating system. The stand-ins, the panel and the tests act on it. */

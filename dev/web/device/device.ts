@@ -2,13 +2,6 @@ import { pageSettings } from '../pageSettings';
 import { buildPhoneUrl, parsePhoneUrl } from './phoneUrl';
 import { SimulatedDevice } from './SimulatedDevice';
 
-declare global {
-  interface Window {
-    /** The entry point for the end-to-end tests. */
-    simulatedDevice: SimulatedDevice;
-  }
-}
-
 const { phoneId, isAppClosed } = parsePhoneUrl();
 
 /** The phone that this document shows. */
