@@ -70,3 +70,9 @@ body {
 .framed [style*='safe-area-inset'] {
   padding: 28px 0 12px !important;
 }
+
+/* Unlike a phone, a browser scrolls an `overflow: hidden` box to reveal the focused element, which
+   displaces a sheet that is still sliding in. This selects the content view of a sheet's AppWindow. */
+[aria-modal] > div > div > div {
+  overflow: clip !important;
+}
