@@ -1,5 +1,7 @@
 import type { TextStyle } from 'react-native';
 
+export const MAX_FONT_SCALE = 2;
+
 // Each weight is its own family: with a fontWeight, Android falls back to the system font.
 export const TYPOGRAPHY = {
   display: { fontFamily: 'Sora-Bold', fontSize: 26 },

@@ -1,20 +1,27 @@
-import { createContext, useContext } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, useContext, useMemo } from 'react';
+import { Dimensions, useColorScheme, useWindowDimensions, type ScaledSize } from 'react-native';
 import { COLORS, type Colors } from '../constants/colors';
 
 interface Theme {
   colors: Colors;
   isDark: boolean;
+  window: ScaledSize;
 }
 
-const LIGHT_THEME: Theme = { colors: COLORS.light, isDark: false };
-const DARK_THEME: Theme = { colors: COLORS.dark, isDark: true };
-
-// A context needs one subscription to the system theme instead of one per text element.
-export const ThemeContext = createContext(LIGHT_THEME);
+// A context needs one subscription to the system's settings instead of one per text element.
+export const ThemeContext = createContext<Theme>({
+  colors: COLORS.light,
+  isDark: false,
+  window: Dimensions.get('window'),
+});
 
 export function useSystemTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const isDark = useColorScheme() === 'dark';
+  const window = useWindowDimensions();
+  return useMemo(
+    () => ({ colors: isDark ? COLORS.dark : COLORS.light, isDark, window }),
+    [isDark, window],
+  );
 }
 
 export function useTheme(): Theme {

@@ -11,6 +11,10 @@ import { selectIsUnlocked } from '../store/slices/sessionSlice';
 import { AuthNavigator } from './AuthNavigator';
 import { WorkspaceNavigator } from './WorkspaceNavigator';
 
+// With display: 'none', iOS would destroy the native stack and its scroll offsets. Only a browser
+// reads `visibility`, which takes the screens out of its tab order.
+const HIDDEN_STYLE = { opacity: 0, pointerEvents: 'none', visibility: 'hidden' } as const;
+
 export function RootNavigator(): ReactElement {
   useAppLifecycle();
   useSessionExpiry();
@@ -21,7 +25,12 @@ export function RootNavigator(): ReactElement {
     <AppWindow>
       <ErrorBoundary renderFallback={resetBoundary => <RecoveryScreen onReload={resetBoundary} />}>
         {hasWorkspace && (
-          <View key={userId} style={isUnlocked ? styles.visible : styles.hidden}>
+          <View
+            key={userId}
+            collapsable={false}
+            aria-hidden={!isUnlocked}
+            style={[StyleSheet.absoluteFill, !isUnlocked && HIDDEN_STYLE]}
+          >
             <WorkspaceNavigator />
             <ToastHost />
           </View>
@@ -31,8 +40,3 @@ export function RootNavigator(): ReactElement {
     </AppWindow>
   );
 }
-
-const styles = StyleSheet.create({
-  visible: { flex: 1 },
-  hidden: { display: 'none' },
-});

@@ -6,35 +6,34 @@ import { useTheme } from '../hooks/useTheme';
 import type { TabParamList } from '../types/navigation';
 import { TabButton } from './TabButton';
 
-export function TabBar({
-  state,
-  descriptors,
-  navigation,
-  insets,
-}: BottomTabBarProps): ReactElement {
-  const backgroundColor = useTheme().colors.card;
-  const bottom = Math.max(insets.bottom, GUTTER);
+export function TabBar(props: BottomTabBarProps): ReactElement {
+  const { state, descriptors, navigation, insets } = props;
+  const { colors } = useTheme();
+  const paddingBottom = Math.max(insets.bottom, GUTTER);
   const focusedKey = state.routes[state.index]?.key ?? '';
   const screenStyle = descriptors[focusedKey]?.options.tabBarStyle as ViewStyle | undefined;
   return (
-    <View role="tablist" style={[styles.bar, { backgroundColor, bottom }, screenStyle]}>
-      {state.routes.map(route => (
-        <TabButton
-          key={route.key}
-          name={route.name as keyof TabParamList}
-          isSelected={route.key === focusedKey}
-          onPress={() => navigation.navigate(route.name, route.params)}
-        />
-      ))}
+    <View style={[styles.container, { paddingBottom }, screenStyle]}>
+      <View style={[styles.backdrop, { backgroundColor: colors.background }]} />
+      <View role="tablist" style={[styles.bar, { backgroundColor: colors.card }]}>
+        {state.routes.map(route => (
+          <TabButton
+            key={route.key}
+            name={route.name as keyof TabParamList}
+            isSelected={route.key === focusedKey}
+            onPress={() => navigation.navigate(route.name, route.params)}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: GUTTER },
+  // Content scrolls behind the bar but does not reappear below it.
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, top: TAB_BAR_HEIGHT / 2 },
   bar: {
-    position: 'absolute',
-    left: GUTTER,
-    right: GUTTER,
     height: TAB_BAR_HEIGHT,
     flexDirection: 'row',
     paddingHorizontal: 6,

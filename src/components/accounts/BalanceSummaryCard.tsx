@@ -35,6 +35,6 @@ export function BalanceSummaryCard({ title, amounts, footnote }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-  otherAmounts: { columnGap: 24, rowGap: 8, marginBottom: 4 },
+  otherAmounts: { columnGap: 18, rowGap: 8, marginVertical: 4 },
   otherAmount: { maxWidth: '100%' },
 });

@@ -33,7 +33,7 @@ interface Props {
 
 export function AlertRow({ alert, onPress }: Props): ReactElement {
   const { t } = useTranslation('alerts');
-  const formatInstant = useInstantFormatter();
+  const formatInstant = useInstantFormatter('timestamp');
   const { kind, parameters, read, createdAt } = alert;
   return (
     <Touchable onPress={onPress} style={styles.row}>

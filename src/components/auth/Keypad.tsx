@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { RADIUS } from '../../constants/layout';
 import { useTheme } from '../../hooks/useTheme';
@@ -30,8 +30,9 @@ interface Props {
 export function Keypad(props: Props): ReactElement {
   const { digits, keyColor, isDisabled, biometricKey, onDigit, onDelete } = props;
   const { t } = useTranslation('auth');
-  const backgroundColor = useTheme().colors[keyColor];
-  const minHeight = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 46 : 62;
+  const { colors, window } = useTheme();
+  const backgroundColor = colors[keyColor];
+  const minHeight = window.height < COMPACT_WINDOW_HEIGHT ? 46 : 62;
 
   function renderDigitKey(digit: string): ReactElement {
     return (

@@ -1,41 +1,42 @@
 import type { Money } from '@paraphe/schema';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { GUTTER } from '../../constants/layout';
-import { TYPOGRAPHY } from '../../constants/typography';
+import { GUTTER, ITEM_GAP, TOUCH_TARGET_SIZE } from '../../constants/layout';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '../../constants/typography';
 import { useLocale } from '../../hooks/useLocale';
+import { useTheme } from '../../hooks/useTheme';
 import { formatAmount } from '../../utils/formatAmount';
 import { AppText, type AppTextProps } from './AppText';
 
 /** The advance of a Spline Sans Mono glyph, in em, with a margin for rounding. */
 const GLYPH_WIDTH = 0.62;
-const MIN_HEADLINE_SIZE = 14;
+const MIN_RENDERED_SIZE = 11;
+const CARD_INSET = 4 * GUTTER;
+const ROW_INSET = CARD_INSET + TOUCH_TARGET_SIZE + ITEM_GAP;
 
 interface Props extends AppTextProps {
   money: Money;
   prefix?: string;
+  /** The part of the window's width that the amount cannot use. */
+  inset?: number;
 }
 
-export function AmountText({ money, prefix = '', ...textProps }: Props): ReactElement {
-  return (
-    <AppText variant="mono" align="right" {...textProps}>
-      {prefix + formatAmount(money, useLocale())}
-    </AppText>
-  );
-}
-
-/** A large amount in a card. It shrinks to stay on one line, and wraps at the smallest size. */
-export function HeadlineAmount({ money, prefix = '', ...textProps }: Props): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+/** Shrinks to stay on one line, and wraps at the smallest size. It is never truncated. */
+export function AmountText(props: Props): ReactElement {
+  const { money, prefix = '', inset = ROW_INSET, variant = 'mono', style, ...textProps } = props;
+  const { width, fontScale } = useTheme().window;
   const text = prefix + formatAmount(money, useLocale());
-  const fittingSize = Math.floor((width - 4 * GUTTER) / (text.length * GLYPH_WIDTH * fontScale));
+  const fittingSize = Math.floor((width - inset) / (text.length * GLYPH_WIDTH));
   const fontSize = Math.min(
-    TYPOGRAPHY.monoDisplay.fontSize,
-    Math.max(MIN_HEADLINE_SIZE, fittingSize),
+    TYPOGRAPHY[variant].fontSize,
+    Math.max(MIN_RENDERED_SIZE, fittingSize) / Math.min(fontScale, MAX_FONT_SCALE),
   );
   return (
-    <AppText variant="monoDisplay" {...textProps} style={{ fontSize }}>
+    <AppText variant={variant} align="right" {...textProps} style={[{ fontSize }, style]}>
       {text}
     </AppText>
   );
+}
+
+export function HeadlineAmount(props: Props): ReactElement {
+  return <AmountText variant="monoDisplay" align={undefined} inset={CARD_INSET} {...props} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../constants/colors';
-import { TYPOGRAPHY, type TextVariant } from '../../constants/typography';
+import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '../../constants/typography';
 import { useTheme } from '../../hooks/useTheme';
 
 export interface AppTextProps extends TextProps {
@@ -20,7 +20,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
     />

@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { TYPOGRAPHY } from '../../constants/typography';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '../../constants/typography';
 import { useActivityRecorder } from '../../hooks/useActivityRecorder';
 import { useTheme } from '../../hooks/useTheme';
 
@@ -14,7 +14,7 @@ export function AppTextInput({ style, onChangeText, ...inputProps }: Props): Rea
   const recordActivity = useActivityRecorder();
   return (
     <TextInput
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.secondaryText}
       {...inputProps}
       style={[TYPOGRAPHY.input, { color: colors.text, outlineColor: colors.primary }, style]}

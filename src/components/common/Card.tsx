@@ -39,7 +39,7 @@ export function ListCard({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.card, padding: GUTTER, gap: 6 },
   list: { paddingVertical: 2, gap: 0 },
-  row: { paddingVertical: ITEM_GAP, gap: 3 },
+  row: { paddingVertical: ITEM_GAP, rowGap: 3 },
   divider: { height: 1 },
 });
 

@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import {
   FlatList,
+  Keyboard,
   RefreshControl,
   ScrollView,
   StyleSheet,
@@ -71,6 +72,9 @@ export function ScreenList<Item extends { id: string }>(
       data={items}
       renderItem={renderItem}
       windowSize={7}
+      // Android would detach the header's focused search field.
+      removeClippedSubviews={false}
+      onScrollBeginDrag={Keyboard.dismiss}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={items ? emptyState : skeleton}

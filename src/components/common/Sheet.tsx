@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
@@ -13,6 +13,8 @@ import { AppWindow } from '../app/AppWindow';
 import { Heading } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
+
+const MODAL_DISMISSAL_DELAY_MS = 100;
 
 interface Props {
   title: string;
@@ -41,6 +43,8 @@ function SheetPanel({ title, isBusy, footer, children, onClose }: Props): ReactE
       ref={sheetRef}
       isModal={false}
       gestureEnabled
+      // The Modal handles the back button. The library's handler would outlive an unmount.
+      closeOnPressBack={false}
       disableElevation
       drawUnderStatusBar={false}
       enableGesturesInScrollView={false}
@@ -78,7 +82,14 @@ function SheetPanel({ title, isBusy, footer, children, onClose }: Props): ReactE
 export function Sheet(props: Props): ReactElement | null {
   const isFocused = useIsFocused();
   const isUnlocked = useAppSelector(selectIsUnlocked);
-  if (!isFocused || !isUnlocked) return null;
+  const isVisible = isFocused && isUnlocked;
+  // The content goes before the Modal: iOS does not dismiss a modal that still presents another.
+  const [wasVisible, setWasVisible] = useState(isVisible);
+  useEffect(() => {
+    const timer = setTimeout(() => setWasVisible(isVisible), MODAL_DISMISSAL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isVisible]);
+  if (!isVisible && !wasVisible) return null;
   return (
     <Modal
       transparent
@@ -87,9 +98,7 @@ export function Sheet(props: Props): ReactElement | null {
       aria-label={props.title}
       onRequestClose={() => props.isBusy || props.onClose()}
     >
-      <AppWindow>
-        <SheetPanel {...props} />
-      </AppWindow>
+      <AppWindow>{isVisible && <SheetPanel {...props} />}</AppWindow>
     </Modal>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
 
 const MIN_START_WIDTH = 110;
 
@@ -11,7 +12,7 @@ interface Props {
 
 /** Puts `end` on the right, or on its own line when it does not fit. Nothing is truncated. */
 export function SplitRow({ start, end, align = 'center' }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useTheme().window;
   return (
     <View style={[styles.row, { alignItems: align }]}>
       <View style={[styles.start, { flexBasis: MIN_START_WIDTH * fontScale }]}>{start}</View>

@@ -9,7 +9,12 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = 2, align, fill, style, ...viewProps }: Props): ReactElement {
-  return <View {...viewProps} style={[{ gap, alignItems: align }, fill && styles.fill, style]} />;
+  return (
+    <View
+      {...viewProps}
+      style={[{ columnGap: gap, rowGap: gap, alignItems: align }, fill && styles.fill, style]}
+    />
+  );
 }
 
 export function Row({ wrap, style, ...props }: Props & { wrap?: boolean }): ReactElement {

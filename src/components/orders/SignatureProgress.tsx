@@ -9,7 +9,7 @@ export function SignatureProgress(progress: OrderSummary['signatureProgress']): 
   const { t } = useTranslation('orders');
   const { signedCount, requiredCount } = progress;
   return (
-    <Row role="img" aria-label={t('progress', { signedCount, requiredCount })} gap={6}>
+    <Row accessible role="img" aria-label={t('progress', { signedCount, requiredCount })} gap={6}>
       <ProgressBar progress={signedCount / requiredCount} width={44} />
       <AppText variant="monoSmall">{`${signedCount}/${requiredCount}`}</AppText>
     </Row>

@@ -1,51 +1,61 @@
 import type { Account, OrderSummary } from '@paraphe/schema';
-import type { ReactElement } from 'react';
-import { useAccounts } from '../../../hooks/accounts/useAccounts';
-import { formatAccountName } from '../../../utils/formatText';
-import { AppText } from '../../common/AppText';
-import { DividedList } from '../../common/Card';
-import { ResourceBanner } from '../../common/ResourceStatus';
+import { memo, useDeferredValue, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWarningFormatter } from '../../../hooks/orders/useWarningFormatter';
+import { Caption } from '../../common/AppText';
+import { DividedList, Divider } from '../../common/Card';
 import { Column } from '../../common/Stack';
-import { DebitBalance } from '../DebitBalance';
-import { WarningNotice } from '../WarningNotice';
 import { ApprovalTotals } from './ApprovalTotals';
+import { DebitBalances } from './DebitBalances';
 import { PaymentLine } from './PaymentLine';
+
+/** Above this count the summary comes first, since it would otherwise be out of view. */
+const MAX_SHORT_LIST_LENGTH = 4;
+
+const ReviewedOrder = memo(function ReviewedOrder({
+  order,
+}: {
+  order: OrderSummary;
+}): ReactElement {
+  const { t } = useTranslation('orders');
+  const formatWarning = useWarningFormatter();
+  return (
+    <Column gap={4}>
+      <PaymentLine order={order} />
+      {order.warnings.map(warning => (
+        <Caption key={warning.kind} color={warning.level === 'critical' ? 'error' : 'warning'}>
+          {`${t(`warnings.${warning.kind}.title`)}. ${formatWarning(warning, order.currency)}`}
+        </Caption>
+      ))}
+    </Column>
+  );
+});
 
 interface Props {
   orders: readonly OrderSummary[];
-  /** Known on Order detail. For a batch, the accounts are loaded here. */
   debitAccount?: Account;
 }
 
 export function ApprovalReview({ orders, debitAccount }: Props): ReactElement {
-  const overview = useAccounts(!debitAccount);
-  const debitAccounts = debitAccount
-    ? [debitAccount]
-    : overview.data?.banks
-        .flatMap(bank => bank.accounts)
-        .filter(account => orders.some(order => order.debitAccountId === account.id));
+  // The sheet opens with its first rows, and the others follow without blocking it.
+  const renderedOrders = useDeferredValue(orders, orders.slice(0, MAX_SHORT_LIST_LENGTH));
+  const isLongList = orders.length > MAX_SHORT_LIST_LENGTH;
+  const summary = (
+    <>
+      {orders.length > 1 ? <ApprovalTotals orders={orders} /> : <Divider />}
+      <DebitBalances orders={orders} debitAccount={debitAccount} />
+      {isLongList && <Divider />}
+    </>
+  );
   return (
     <>
+      {isLongList && summary}
       <DividedList>
-        {orders.map(order => (
-          <Column key={order.id} gap={8}>
-            <PaymentLine order={order} />
-            {order.warnings.map(warning => (
-              <WarningNotice key={warning.kind} warning={warning} currency={order.currency} />
-            ))}
-          </Column>
+        {renderedOrders.map(order => (
+          <ReviewedOrder key={order.id} order={order} />
         ))}
       </DividedList>
-      <ApprovalTotals orders={orders} />
-      {debitAccounts?.map(account => (
-        <Column key={account.id}>
-          <AppText variant="label">
-            {formatAccountName(account.label, account.maskedNumber)}
-          </AppText>
-          <DebitBalance account={account} orders={orders} />
-        </Column>
-      ))}
-      {!debitAccounts && <ResourceBanner resource={overview} />}
+      {!isLongList && summary}
     </>
   );
 }

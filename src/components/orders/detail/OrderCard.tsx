@@ -27,7 +27,7 @@ interface Props {
 export function OrderCard({ order, debitAccount }: Props): ReactElement {
   const { t } = useTranslation('orders');
   const locale = useLocale();
-  const formatInstant = useInstantFormatter();
+  const formatInstant = useInstantFormatter('timestamp');
   const isPending = order.status === 'pending';
   const isExpiringToday = order.executionDate === useCurrentDate() && isPending;
   const verification = order.beneficiaryVerification?.result;

@@ -25,7 +25,7 @@ interface Props {
 export function OrderEvidence({ order, onOpenAttachment, onAddComment }: Props): ReactElement {
   const { t } = useTranslation('orders');
   const locale = useLocale();
-  const formatInstant = useInstantFormatter();
+  const formatInstant = useInstantFormatter('timestamp');
   const isOffline = useAppSelector(selectIsOffline);
   const { attachments, comments } = order;
   return (

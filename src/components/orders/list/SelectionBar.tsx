@@ -2,15 +2,16 @@ import { sumByCurrency, type OrderSummary } from '@paraphe/schema';
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocale } from '../../../hooks/useLocale';
+import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsOffline } from '../../../store/selectors';
 import type { TabScreenProps } from '../../../types/navigation';
-import { formatAmountList } from '../../../utils/formatAmount';
+import { AmountText } from '../../common/AmountText';
 import { AppText, Caption } from '../../common/AppText';
 import { BottomBar } from '../../common/BottomBar';
 import { Button } from '../../common/Button';
 import { SplitRow } from '../../common/SplitRow';
+import { Row } from '../../common/Stack';
 
 interface Props {
   orders: readonly OrderSummary[];
@@ -20,7 +21,6 @@ interface Props {
 /** Takes the tab bar's place while it is mounted. */
 export function SelectionBar({ orders, onReview }: Props): ReactElement {
   const { t } = useTranslation('orders', { keyPrefix: 'selection' });
-  const totals = formatAmountList(sumByCurrency(orders), useLocale());
   const isOffline = useAppSelector(selectIsOffline);
   const navigation = useNavigation<TabScreenProps<'Approvals'>['navigation']>();
 
@@ -36,7 +36,18 @@ export function SelectionBar({ orders, onReview }: Props): ReactElement {
         start={
           <>
             <AppText variant="bodyStrong">{t('count', { count: orders.length })}</AppText>
-            <Caption variant="monoSmall">{totals}</Caption>
+            <Row wrap style={styles.totals}>
+              {sumByCurrency(orders).map(total => (
+                <AmountText
+                  key={total.currency}
+                  money={total}
+                  variant="monoSmall"
+                  color="secondaryText"
+                  align={undefined}
+                  style={styles.total}
+                />
+              ))}
+            </Row>
           </>
         }
         end={<Button label={t('review')} isDisabled={isOffline} onPress={onReview} />}
@@ -44,3 +55,8 @@ export function SelectionBar({ orders, onReview }: Props): ReactElement {
     </BottomBar>
   );
 }
+
+const styles = StyleSheet.create({
+  totals: { rowGap: 2 },
+  total: { maxWidth: '100%' },
+});
