@@ -179,7 +179,7 @@ test('8. shows a comment and a PDF, and adds a comment as plain text', async ({
   await phone.launchSignedIn(approver);
   await app.openOrder();
   await expect(app.getText('Checked against the delivery note.')).toBeVisible();
-  await expect(app.getText(/^Léa Perrin · today at \d\d:\d\d$/)).toBeVisible();
+  await expect(app.getText(/^Léa Perrin · Today \d\d:\d\d$/)).toBeVisible();
 
   await app.getRow('invoice.pdf').click();
   await expect(app.getText('Page 1 of 3')).toBeVisible();
@@ -191,7 +191,7 @@ test('8. shows a comment and a PDF, and adds a comment as plain text', async ({
   await expect(app.getText('20 / 1000')).toBeVisible();
   await app.getButton('Send comment').click();
   await expect(app.getGroup('Attachments and comments')).toContainText(
-    /Alice Martin · today at \d\d:\d\d<b>Fine<\/b> & agreed/,
+    /Alice Martin · Today \d\d:\d\d<b>Fine<\/b> & agreed/,
   );
 });
 
