@@ -32,13 +32,13 @@ export function getRemittanceText(
   return texts.unstructuredRemittance ?? texts.structuredRemittance;
 }
 
-// A run of white space, control or direction characters, other than a single space.
-const IRREGULAR_SPACING = /(?! [!-~])[\s\p{Cc}\u202A-\u202E\u2066-\u2069]+/gu;
+const PLAIN_LINE = /^[!-~¡-ſ]+( [!-~¡-ſ]+)*$/;
+const SPACING = /[\s\p{Cc}\u202A-\u202E\u2066-\u2069]+/gu;
 
 /** Fits free text on one line of `maxLength` characters, without control or direction characters. */
 export function formatLine(text: string, maxLength: number): string {
-  const line = text.replace(IRREGULAR_SPACING, ' ').trim().normalize();
-  if (line.length <= maxLength) return line;
+  if (text.length <= maxLength && PLAIN_LINE.test(text)) return text;
+  const line = text.replace(SPACING, ' ').trim().normalize();
   const characters = Array.from(line.slice(0, 2 * maxLength + 1));
   return characters.length > maxLength ? `${characters.slice(0, maxLength - 1).join('')}…` : line;
 }

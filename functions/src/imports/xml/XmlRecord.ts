@@ -25,7 +25,8 @@ export function defineRecord<Field extends string>(
 export class XmlRecord<Field extends string = string> {
   /** Trimmed and never empty. The texts of a repeated element are joined with a space. */
   readonly texts: Partial<Record<Field, string>> = {};
-  private readonly fieldPositions: [Field, FilePosition][] = [];
+  /** In the order of the keys of `texts`. */
+  private readonly fieldPositions: FilePosition[] = [];
 
   constructor(
     private readonly mapping: RecordMapping<Field>,
@@ -38,12 +39,12 @@ export class XmlRecord<Field extends string = string> {
     if (!text) return;
     const previousText = this.texts[field];
     this.texts[field] = previousText ? `${previousText} ${text}` : text;
-    if (!previousText) this.fieldPositions.push([field, position]);
+    if (!previousText) this.fieldPositions.push(position);
   }
 
   /** Falls back to the position of the record when `field` is absent. */
   getPosition(field: Field): FilePosition {
-    return this.fieldPositions.find(([name]) => name === field)?.[1] ?? this.position;
+    return this.fieldPositions[Object.keys(this.texts).indexOf(field)] ?? this.position;
   }
 
   /** Returns undefined after reporting each invalid field. The keys of `schema` are field names. */

@@ -4,38 +4,36 @@ import type { RecordMapping } from './XmlRecord';
 export interface PathNode {
   name: string;
   path: string;
-  children: PathNode[];
+  parent: PathNode | undefined;
+  /** Indexed by name length, which is faster than hashing each tag's name for a Map. */
+  childrenByLength: PathNode[][];
   mapping: RecordMapping | undefined;
   textField: string | undefined;
   attribute: { name: string; field: string } | undefined;
 }
 
-function createNode(name: string, path: string): PathNode {
+function createNode(name: string, path: string, parent?: PathNode): PathNode {
   return {
     name,
     path,
-    children: [],
+    parent,
+    childrenByLength: [],
     mapping: undefined,
     textField: undefined,
     attribute: undefined,
   };
 }
 
-/** Ignores the namespace prefix of `tagName`. Compares lengths first, since it runs for every tag. */
-export function findChild(parent: PathNode, tagName: string): PathNode | undefined {
-  return parent.children.find(({ name }) => {
-    const prefixLength = tagName.length - name.length;
-    if (prefixLength === 0) return tagName === name;
-    return prefixLength > 0 && tagName[prefixLength - 1] === ':' && tagName.endsWith(name);
-  });
+export function findChild(parent: PathNode, name: string): PathNode | undefined {
+  return parent.childrenByLength[name.length]?.find(child => child.name === name);
 }
 
 function insertPath(root: PathNode, path: string): PathNode {
   return path.split('/').reduce((parent, name, index, names) => {
     let child = findChild(parent, name);
     if (!child) {
-      child = createNode(name, names.slice(0, index + 1).join('/'));
-      parent.children.push(child);
+      child = createNode(name, names.slice(0, index + 1).join('/'), parent);
+      (parent.childrenByLength[name.length] ??= []).push(child);
     }
     return child;
   }, root);

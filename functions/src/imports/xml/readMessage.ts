@@ -12,6 +12,10 @@ import { type RecordMapping, XmlRecord } from './XmlRecord';
 
 export const FILE_START = { line: 1, column: 1 };
 
+function getLocalName({ name }: SaxesTagPlain): string {
+  return name.slice(name.indexOf(':') + 1);
+}
+
 /**
  * Reads an ISO 20022 message, in any envelope and under any namespace prefix, and hands each record
  * to its mapping. Elements that no mapping names are not kept.
@@ -23,15 +27,16 @@ export function readMessage(
   errors: FileErrorList,
 ): void {
   const root = buildPathTree(MESSAGE_ELEMENTS[expectedType], mappings);
-  const nodeStack: PathNode[] = [];
-  const recordStack: XmlRecord[] = [];
+  const outerRecords: (XmlRecord | undefined)[] = [];
+  let record: XmlRecord | undefined;
+  let node: PathNode | undefined;
   let unmappedDepth = 0;
   let messageCount = 0;
   let textLine = 0;
   let textColumn = 0;
 
   function openEnvelopeElement(tag: SaxesTagPlain, line: number, column: number): void {
-    const name = tag.name.slice(tag.name.indexOf(':') + 1);
+    const name = getLocalName(tag);
     const type = name === 'Document' ? findTypeByNamespace(tag) : findTypeByElement(name);
     if (type && type !== expectedType) {
       errors.throwFatalError(
@@ -40,29 +45,32 @@ export function readMessage(
       );
     }
     if (name === root.name) {
-      nodeStack.push(root);
+      node = root;
       messageCount++;
     }
   }
 
   function openElement(tag: SaxesTagPlain, line: number, column: number): void {
-    const parent = nodeStack[nodeStack.length - 1];
-    if (!parent) return openEnvelopeElement(tag, line, column);
-    const node = unmappedDepth === 0 && findChild(parent, tag.name);
-    if (!node) {
+    if (!node) return openEnvelopeElement(tag, line, column);
+    const child =
+      unmappedDepth === 0 && (findChild(node, tag.name) ?? findChild(node, getLocalName(tag)));
+    if (!child) {
       unmappedDepth++;
       return;
     }
-    nodeStack.push(node);
+    const { mapping, attribute, path } = child;
+    node = child;
     textLine = line;
     textColumn = column;
-    const { mapping, attribute, path } = node;
-    if (mapping) recordStack.push(new XmlRecord(mapping, { line, column, path }, errors));
+    if (mapping) {
+      outerRecords.push(record);
+      record = new XmlRecord(mapping, { line, column, path }, errors);
+    }
     if (attribute) appendText(attribute.field, tag.attributes[attribute.name] ?? '', path);
   }
 
   function appendText(field: string, text: string, path: string): void {
-    recordStack.at(-1)?.appendText(field, text, { line: textLine, column: textColumn, path });
+    record?.appendText(field, text, { line: textLine, column: textColumn, path });
   }
 
   function closeElement(text: string): void {
@@ -70,10 +78,12 @@ export function readMessage(
       unmappedDepth--;
       return;
     }
-    const node = nodeStack.pop();
     if (node?.textField) appendText(node.textField, text, node.path);
-    const record = node?.mapping && recordStack.pop();
-    if (record) node.mapping?.handleRecord(record);
+    if (node?.mapping && record) {
+      node.mapping.handleRecord(record);
+      record = outerRecords.pop();
+    }
+    node = node?.parent;
   }
 
   streamXml(bytes, { openElement, closeElement }, errors);
