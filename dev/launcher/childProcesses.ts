@@ -6,33 +6,34 @@ function sendSignal(pid: number, signal: NodeJS.Signals): void {
   try {
     process.kill(pid, signal);
   } catch (error) {
-    // The process has exited. macOS reports EPERM for a process group of zombies.
-    if (!['ESRCH', 'EPERM'].includes((error as NodeJS.ErrnoException).code ?? '')) throw error;
+    // ESRCH: the process exited after it was listed.
+    if ((error as NodeJS.ErrnoException).code !== 'ESRCH') throw error;
   }
 }
 
-function listProcessTree(rootPid: number): Set<number> {
+function listDescendants(): number[] {
   const rows = execFileSync('ps', ['-A', '-o', 'pid=', '-o', 'ppid='], { encoding: 'utf8' })
     .split('\n')
     .map(line => line.trim().split(/\s+/).map(Number));
-  const pids = new Set([rootPid]);
+  const pids = new Set([process.pid]);
   // A Set iterator also visits the entries added during the iteration.
   for (const ancestorPid of pids) {
     for (const [pid, parentPid] of rows) {
       if (pid && parentPid === ancestorPid) pids.add(pid);
     }
   }
-  return pids;
+  return [...pids].slice(1);
 }
 
 /** The Firestore emulator and Chromium lead their own process groups, so one signal is not enough. */
-function killProcessTree(rootPid: number): void {
-  // Suspend the group first so that it cannot spawn a process after the listing.
-  sendSignal(-rootPid, 'SIGSTOP');
-  for (const pid of listProcessTree(rootPid)) sendSignal(pid, 'SIGKILL');
+function killDescendants(): void {
+  // Suspend the processes first, then list them again to find any that were spawned meanwhile.
+  for (const signal of ['SIGSTOP', 'SIGKILL'] as const) {
+    for (const pid of listDescendants()) sendSignal(pid, signal);
+  }
 }
 
-/** Spawns a process that is killed, with its descendants, when this process exits. */
+/** Spawns a process that `runMain` stops. */
 export function spawnChild(
   command: string,
   args: string[],
@@ -48,11 +49,6 @@ export function spawnChild(
   for (const input of [child.stdout, child.stderr]) {
     createInterface({ input }).on('line', onOutputLine);
   }
-  const killChild = (): void => {
-    if (child.pid) killProcessTree(child.pid);
-  };
-  process.prependListener('exit', killChild);
-  child.once('exit', () => process.off('exit', killChild));
   return child;
 }
 
@@ -61,8 +57,9 @@ export function exitWithError(error: unknown): never {
   process.exit(1);
 }
 
-/** Runs an entry point so that a termination signal or an error triggers the `exit` listeners. */
+/** Runs an entry point. On an exit, an error or a termination signal, its descendants are killed. */
 export function runMain(main: () => Promise<void>): void {
+  process.on('exit', killDescendants);
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP', 'SIGQUIT'] as const) {
     process.on(signal, () => process.exit(128 + constants.signals[signal]));
   }
