@@ -25,8 +25,7 @@ export function defineRecord<Field extends string>(
 export class XmlRecord<Field extends string = string> {
   /** Trimmed and never empty. The texts of a repeated element are joined with a space. */
   readonly texts: Partial<Record<Field, string>> = {};
-  /** In the order of the keys of `texts`. */
-  private readonly fieldPositions: FilePosition[] = [];
+  private readonly fieldPositions: [Field, FilePosition][] = [];
 
   constructor(
     private readonly mapping: RecordMapping<Field>,
@@ -39,12 +38,12 @@ export class XmlRecord<Field extends string = string> {
     if (!text) return;
     const previousText = this.texts[field];
     this.texts[field] = previousText ? `${previousText} ${text}` : text;
-    if (!previousText) this.fieldPositions.push(position);
+    if (!previousText) this.fieldPositions.push([field, position]);
   }
 
   /** Falls back to the position of the record when `field` is absent. */
   getPosition(field: Field): FilePosition {
-    return this.fieldPositions[Object.keys(this.texts).indexOf(field)] ?? this.position;
+    return this.fieldPositions.find(([name]) => name === field)?.[1] ?? this.position;
   }
 
   /** Returns undefined after reporting each invalid field. The keys of `schema` are field names. */
