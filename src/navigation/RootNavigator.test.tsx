@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, pressControl, renderApp } from '../testing/renderApp';
 
 const MINUTE_MS = 60_000;
@@ -44,6 +44,13 @@ describe('session limits', () => {
     expect(server.listRequests('/api/session/extend')).toEqual([]);
   });
 
+  test('sends no write when a poll returns another locale', async () => {
+    const { server } = await renderApp();
+    server.profile = { ...server.profile, locale: 'fr' };
+    await advanceTime(MINUTE_MS);
+    expect(server.listRequests('/api/me').filter(request => request.method)).toEqual([]);
+  });
+
   test('extends at most once in 30 s of touches', async () => {
     const { server } = await renderApp();
     for (let touchIndex = 0; touchIndex < 13; touchIndex += 1) {
@@ -53,11 +60,11 @@ describe('session limits', () => {
     expect(server.listRequests('/api/session/extend')).toHaveLength(2);
   });
 
-  test('keeps an active session for 30 minutes and offers no extension past them', async () => {
+  test('keeps the session for 30 minutes of scrolling, and offers no extension past them', async () => {
     await renderApp();
-    for (let touchIndex = 0; touchIndex < 7; touchIndex += 1) {
+    for (let scrollIndex = 0; scrollIndex < 7; scrollIndex += 1) {
       await advanceTime(4 * MINUTE_MS);
-      await pressControl('Accounts', 'tab');
+      fireEvent.scroll(queryHome());
     }
     await advanceTime(MINUTE_MS + 40_000);
     expect(queryHome()).toBeOnTheScreen();

@@ -9,7 +9,7 @@ import { AppText, type AppTextProps } from './AppText';
 
 /** The advance of a Spline Sans Mono glyph, in em, with a margin for rounding. */
 const GLYPH_WIDTH = 0.62;
-const MIN_RENDERED_SIZE = 11;
+const MIN_FONT_SIZE = 11;
 const CARD_INSET = 4 * GUTTER;
 const ROW_INSET = CARD_INSET + TOUCH_TARGET_SIZE + ITEM_GAP;
 
@@ -25,11 +25,9 @@ export function AmountText(props: Props): ReactElement {
   const { money, prefix = '', inset = ROW_INSET, variant = 'mono', style, ...textProps } = props;
   const { width, fontScale } = useTheme().window;
   const text = prefix + formatAmount(money, useLocale());
-  const fittingSize = Math.floor((width - inset) / (text.length * GLYPH_WIDTH));
-  const fontSize = Math.min(
-    TYPOGRAPHY[variant].fontSize,
-    Math.max(MIN_RENDERED_SIZE, fittingSize) / Math.min(fontScale, MAX_FONT_SCALE),
-  );
+  const textWidthEm = text.length * GLYPH_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const fittingSize = Math.max(MIN_FONT_SIZE, Math.floor((width - inset) / textWidthEm));
+  const fontSize = Math.min(TYPOGRAPHY[variant].fontSize, fittingSize);
   return (
     <AppText variant={variant} align="right" {...textProps} style={[{ fontSize }, style]}>
       {text}

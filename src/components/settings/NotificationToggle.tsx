@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToastAction } from '../../hooks/useToastAction';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { setNotificationsEnabled } from '../../store/thunks/devices';
+import { setNotificationsEnabled } from '../../store/thunks/settings';
 import { ToggleRow } from './ToggleRow';
 
 export function NotificationToggle({ isOffline }: { isOffline: boolean }): ReactElement {

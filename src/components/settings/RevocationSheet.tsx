@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { showMessage } from 'react-native-flash-message';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch } from '../../store/hooks';
-import { revokeDevice } from '../../store/thunks/devices';
+import { revokeDevice } from '../../store/thunks/settings';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ErrorNotice } from '../common/ErrorNotice';

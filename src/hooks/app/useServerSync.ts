@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { useGetProfileQuery, useUpdateProfileMutation } from '../../store/api/profileApi';
+import { useGetProfileQuery } from '../../store/api/profileApi';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCanRequest, selectLocale, selectProfile } from '../../store/selectors';
 import { selectPhase } from '../../store/slices/sessionSlice';
-import { synchronisePushToken } from '../../store/thunks/devices';
+import { synchroniseLocale, synchronisePushToken } from '../../store/thunks/settings';
 import { useIsForeground } from '../useIsForeground';
 
 const POLLING_INTERVAL_MS = 30_000;
@@ -25,11 +25,12 @@ export function useServerSync(): void {
 
   const canRequest = useAppSelector(selectCanRequest);
   const locale = useAppSelector(selectLocale);
-  const serverLocale = useAppSelector(state => selectProfile(state)?.locale ?? locale);
-  const [updateProfile] = useUpdateProfileMutation();
+  const hasProfile = useAppSelector(state => selectProfile(state) !== undefined);
+  // A poll does not trigger this write: two phones set to different languages would otherwise
+  // overwrite each other, and so extend their sessions, for as long as both are open.
   useEffect(() => {
-    if (canRequest && locale !== serverLocale) void updateProfile({ locale });
-  }, [canRequest, locale, serverLocale, updateProfile]);
+    if (canRequest && hasProfile) void dispatch(synchroniseLocale(locale));
+  }, [canRequest, dispatch, hasProfile, locale]);
 
   const isPermissionGranted = useAppSelector(
     state => state.capabilities.notificationPermission === 'granted',

@@ -9,7 +9,11 @@ import { ScreenList } from '../../components/common/ScreenContent';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { Column } from '../../components/common/Stack';
 import { ApprovalSheet } from '../../components/orders/approval/ApprovalSheet';
-import { BatchNotice } from '../../components/orders/list/BatchNotice';
+import {
+  BatchFailureNotice,
+  DeselectionNotice,
+  ExclusionNotice,
+} from '../../components/orders/list/BatchNotices';
 import { ListFilterTabs } from '../../components/orders/list/ListFilterTabs';
 import { OrderRow } from '../../components/orders/list/OrderRow';
 import { OrderSearchBar } from '../../components/orders/list/OrderSearchBar';
@@ -27,7 +31,7 @@ export function ApprovalsScreen({ navigation, route }: TabScreenProps<'Approvals
   const currentDate = useCurrentDate();
   const { resource, queue, visibleOrders, query, setQuery } = useOrderList(listFilter);
   const batch = useBatchApproval(queue);
-  const { selection, approval } = batch;
+  const { selection, approval, failure } = batch;
   const isSearchable = isQueue && queue.length > 0;
   const openOrder = useCallback(
     (orderId: string) => navigation.navigate('OrderDetail', { orderId }),
@@ -44,7 +48,9 @@ export function ApprovalsScreen({ navigation, route }: TabScreenProps<'Approvals
         resource={resource}
         action={isQueue && batch.canCancel && cancelButton}
       >
-        {isQueue && <BatchNotice batch={batch} queue={resource} />}
+        {isQueue && failure && <BatchFailureNotice failure={failure} queue={resource} />}
+        {isQueue && !failure && <DeselectionNotice orders={selection.updatedOrders} />}
+        {isQueue && <ExclusionNotice selection={selection} />}
       </ScreenHeader>
       <ScreenList
         resource={resource}

@@ -1,11 +1,20 @@
+import type { Locale } from '@paraphe/schema';
 import { UNTRACKED } from '../api/authApi';
 import { devicesApi } from '../api/devicesApi';
-import { requireEnrolment } from '../selectors';
+import { profileApi } from '../api/profileApi';
+import { requireEnrolment, selectProfile } from '../selectors';
 import { enrolmentUpdated, sessionLocked } from '../slices/sessionSlice';
 import type { AppThunk } from '../types';
 import { eraseEnrolment } from './erasure';
 
 const { updateDevice } = devicesApi.endpoints;
+
+export function synchroniseLocale(locale: Locale): AppThunk {
+  return async (dispatch, getState) => {
+    if (selectProfile(getState())?.locale === locale) return;
+    await dispatch(profileApi.endpoints.updateProfile.initiate({ locale }, UNTRACKED));
+  };
+}
 
 export function setNotificationsEnabled(notificationsEnabled: boolean): AppThunk {
   return async (dispatch, getState) => {
