@@ -1,7 +1,8 @@
 import { createOrderFixture } from '../../orders/testing/createOrderFixture';
-import { getOutcome, sendApproval } from '../../orders/testing/decisionRequests';
+import { sendApproval } from '../../orders/testing/decisionRequests';
 import { requireSuccess } from '../../testing/createTestClient';
 import { createIsolatedUser, createTestAccount, createTestUser } from '../../testing/factories';
+import { getOutcome } from '../../testing/responses';
 import { startTestServer } from '../../testing/startTestServer';
 import { failTransactionsAfter } from '../testing/failTransactionsAfter';
 import { buildBlock, buildPaymentFile, buildTransfer } from '../testing/paymentXml';
