@@ -22,7 +22,7 @@ async function countResults<Data>(query: Query<Data>): Promise<number> {
   return (await query.count().get()).data().count;
 }
 
-/** The app polls this, so it is one round of parallel queries that return a single document. */
+/** The app polls this, so it is one round of parallel queries: three counts and one alert. */
 export async function readProfileCounts(
   { firestore, clock }: RequestContext,
   { user, organisation: { timeZone } }: SessionCaller,
