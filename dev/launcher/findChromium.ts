@@ -1,6 +1,8 @@
 import { findExecutable } from './findExecutable';
 
 const DEFAULT_CANDIDATES = [
+  // Faster, because it creates no browser window for each test's context.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
