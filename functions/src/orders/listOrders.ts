@@ -1,10 +1,4 @@
-import {
-  orderStatusSchema,
-  type ListFilter,
-  type OrderSummary,
-  type Page,
-  type PageQuery,
-} from '@paraphe/schema';
+import { type ListFilter, type OrderSummary, type Page, type PageQuery } from '@paraphe/schema';
 import type { Firestore, Query } from 'firebase-admin/firestore';
 import type { RequestContext } from '../context';
 import { mapPage, readPage } from '../firestore/readPage';
@@ -13,7 +7,6 @@ import { getOrders } from './orderCollections';
 import type { OrderRecord } from './orderRecord';
 import { presentEligibility, presentOrder } from './presentOrder';
 
-const SUBMITTED_STATUSES = orderStatusSchema.exclude(['draft']).options;
 const SOONEST_FIRST = { sortFields: ['expiresAt', 'createdAt'], direction: 'asc' } as const;
 const LATEST_DECISION_FIRST = { sortFields: ['lastDecisionAt'], direction: 'desc' } as const;
 
@@ -30,9 +23,7 @@ export function buildListQuery(
         .where('eligibleSignerIds', 'array-contains', user.id)
         .where('expiresAt', '>', now.toISOString());
     case 'signed':
-      return orders
-        .where('signerIds', 'array-contains', user.id)
-        .where('status', 'in', SUBMITTED_STATUSES);
+      return orders.where('visibleSignerIds', 'array-contains', user.id);
     case 'rejected':
       return orders
         .where('participantIds', 'array-contains', user.id)

@@ -36,12 +36,14 @@ function writeOrderChange(
   { order, signature, alerts, audit }: OrderChange,
 ): CommittedOrder {
   const { firestore } = context;
+  const participantIds = listParticipants(order);
   // Every write derives the fields that queries filter on, so they cannot drift from the order.
   const document = {
     ...order,
     ...getHistoryFields(order),
     eligibleSignerIds: listEligibleSigners(order),
-    participantIds: listParticipants(order),
+    participantIds,
+    visibleSignerIds: participantIds.filter(userId => order.signerIds.includes(userId)),
   };
   transaction.set(getOrderReference(firestore, key), document);
   if (signature) transaction.create(getSignatures(firestore, key).doc(signature.id), signature);
