@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { decodeBuffer } from 'encoding-sniffer';
 import { SaxesParser, type SaxesTagPlain } from 'saxes';
 import { ApiError } from '../../http/ApiError';
@@ -49,8 +50,8 @@ export function streamXml(bytes: Buffer, listener: ElementListener, errors: File
   if (bytes.length === 0) throwSyntaxError('the request body is empty');
   const xml = decodeBuffer(bytes, { defaultEncoding: 'utf-8' });
   // The decoder substitutes U+FFFD for invalid bytes, which would silently corrupt a name.
-  const invalidIndex = xml.indexOf(REPLACEMENT_CHARACTER);
-  if (invalidIndex >= 0 && !bytes.includes(REPLACEMENT_CHARACTER)) {
+  const invalidIndex = isUtf8(bytes) ? -1 : xml.indexOf(REPLACEMENT_CHARACTER);
+  if (invalidIndex >= 0) {
     parser.write(xml.slice(0, invalidIndex));
     throwSyntaxError('invalid bytes for the declared encoding (UTF-8 when none is declared)');
   }
