@@ -15,7 +15,9 @@ const nodeProject = {
       },
     ],
   },
-  transformIgnorePatterns: ['node_modules/(?!(uuid|p-limit|yocto-queue|encoding-sniffer|@exodus)/)'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(uuid|p-limit|yocto-queue|encoding-sniffer|@exodus)/)',
+  ],
 };
 
 module.exports = {
