@@ -1,9 +1,11 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
-import { managedNonce, randomBytes, type Cipher } from '@noble/ciphers/utils.js';
+import { managedNonce, randomBytes, utf8ToBytes, type Cipher } from '@noble/ciphers/utils.js';
 import { Buffer } from 'buffer';
 import type { DeviceServices } from './platformServices';
 
 const STORAGE_PREFIX = 'cache/';
+/** Lists each entry's `loadedAt`, which changes more often than its data. */
+const INDEX_KEY = 'index';
 const KEY_SIZE_BYTES = 32;
 
 export interface CacheEntry<Data = unknown> {
@@ -13,9 +15,9 @@ export interface CacheEntry<Data = unknown> {
 }
 export type CacheEntries = Record<string, CacheEntry>;
 
-/** The storage key is authenticated data, so a value cannot be moved to another key. */
-function createCipher(encryptionKey: Uint8Array, storageKey: string): Cipher {
-  return managedNonce(xchacha20poly1305)(encryptionKey, Buffer.from(storageKey));
+/** The entry's key is authenticated data, so a value cannot be moved to another key. */
+function createCipher(encryptionKey: Uint8Array, key: string): Cipher {
+  return managedNonce(xchacha20poly1305)(encryptionKey, utf8ToBytes(key));
 }
 
 /** Keeps entries in AsyncStorage, each encrypted under a key that only the Keychain holds. */
@@ -29,7 +31,7 @@ export class OfflineCache {
   loadEntries(): Promise<CacheEntries> {
     return this.enqueue(async () => {
       try {
-        this.savedEntries = await this.decryptEntries();
+        this.savedEntries = await this.readEntries();
       } catch {
         await this.removeAll();
       }
@@ -37,19 +39,19 @@ export class OfflineCache {
     });
   }
 
-  /** Makes the storage match `entries`, and encrypts only those that changed. */
+  /** Makes the storage match `entries`, and encrypts only the data that changed. */
   saveEntries(entries: CacheEntries): Promise<void> {
     return this.enqueue(async () => {
       if (Object.keys(entries).length === 0) return this.removeAll();
       const { storage } = this.services;
       const encryptionKey = await this.getEncryptionKey();
-      for (const [key, entry] of Object.entries(entries)) {
-        if (entry === this.savedEntries[key]) continue;
-        const storageKey = STORAGE_PREFIX + key;
-        const plaintext = Buffer.from(JSON.stringify(entry));
-        const ciphertext = createCipher(encryptionKey, storageKey).encrypt(plaintext);
-        await storage.setItem(storageKey, Buffer.from(ciphertext).toString('base64'));
+      const timestamps: Record<string, number> = {};
+      for (const [key, { data, loadedAt }] of Object.entries(entries)) {
+        timestamps[key] = loadedAt;
+        if (data !== this.savedEntries[key]?.data) await this.writeValue(encryptionKey, key, data);
       }
+      // Written last, so that an interruption cannot make data look newer than it is.
+      await this.writeValue(encryptionKey, INDEX_KEY, timestamps);
       for (const key of Object.keys(this.savedEntries)) {
         if (!entries[key]) await storage.removeItem(STORAGE_PREFIX + key);
       }
@@ -64,21 +66,24 @@ export class OfflineCache {
     return result;
   }
 
-  private async listStorageKeys(): Promise<string[]> {
-    const storageKeys = await this.services.storage.getAllKeys();
-    return storageKeys.filter(storageKey => storageKey.startsWith(STORAGE_PREFIX));
+  private async writeValue(encryptionKey: Uint8Array, key: string, value: unknown): Promise<void> {
+    const ciphertext = createCipher(encryptionKey, key).encrypt(utf8ToBytes(JSON.stringify(value)));
+    const base64 = Buffer.from(ciphertext).toString('base64');
+    await this.services.storage.setItem(STORAGE_PREFIX + key, base64);
   }
 
-  private async decryptEntries(): Promise<CacheEntries> {
-    const entries: CacheEntries = {};
-    const storageKeys = await this.listStorageKeys();
-    if (storageKeys.length === 0) return entries;
+  private async readValue<Value>(encryptionKey: Uint8Array, key: string): Promise<Value> {
+    const base64 = await this.services.storage.getItem(STORAGE_PREFIX + key);
+    const plaintext = createCipher(encryptionKey, key).decrypt(Buffer.from(base64 ?? '', 'base64'));
+    return JSON.parse(Buffer.from(plaintext).toString());
+  }
+
+  private async readEntries(): Promise<CacheEntries> {
     const encryptionKey = await this.getEncryptionKey();
-    const values = await this.services.storage.getMany(storageKeys);
-    for (const storageKey of storageKeys) {
-      const ciphertext = Buffer.from(values[storageKey] ?? '', 'base64');
-      const plaintext = Buffer.from(createCipher(encryptionKey, storageKey).decrypt(ciphertext));
-      entries[storageKey.slice(STORAGE_PREFIX.length)] = JSON.parse(plaintext.toString());
+    const timestamps = await this.readValue<Record<string, number>>(encryptionKey, INDEX_KEY);
+    const entries: CacheEntries = {};
+    for (const [key, loadedAt] of Object.entries(timestamps)) {
+      entries[key] = { data: await this.readValue(encryptionKey, key), loadedAt };
     }
     return entries;
   }
@@ -94,7 +99,9 @@ export class OfflineCache {
 
   private async removeAll(): Promise<void> {
     this.savedEntries = {};
-    await this.services.credentialStore.removeItem('cacheKey');
-    await this.services.storage.removeMany(await this.listStorageKeys());
+    const { storage, credentialStore } = this.services;
+    await credentialStore.removeItem('cacheKey');
+    const storageKeys = await storage.getAllKeys();
+    await storage.removeMany(storageKeys.filter(key => key.startsWith(STORAGE_PREFIX)));
   }
 }

@@ -18,10 +18,6 @@ export class InMemoryStorage {
     this.values.delete(key);
   }
 
-  async getMany(keys: string[]) {
-    return Object.fromEntries(keys.map(key => [key, this.values.get(key) ?? null]));
-  }
-
   async removeMany(keys: string[]) {
     keys.forEach(key => this.values.delete(key));
   }
