@@ -2,12 +2,18 @@ import Big from 'big.js';
 import { z } from 'zod';
 import { currencySchema } from './primitives';
 
+const NORMALISED_AMOUNT = /^-?[1-9]\d*\.\d\d$/;
+
 /** Accepts a decimal(18,2) string and normalises it to two decimals. */
 export const amountSchema = z
   .string('expected a decimal string such as "1250.00"')
   .trim()
   .regex(/^-?\d{1,16}(\.\d{1,2}0{0,16})?$/, 'expected at most 16 digits, a point and 2 decimals')
-  .pipe(z.string().overwrite(amount => sumAmounts([amount])));
+  .pipe(
+    z
+      .string()
+      .overwrite(amount => (NORMALISED_AMOUNT.test(amount) ? amount : sumAmounts([amount]))),
+  );
 
 export const positiveAmountSchema = amountSchema.pipe(
   z.string().refine(amount => compareAmounts(amount, '0') > 0, 'must be greater than 0'),
