@@ -77,7 +77,7 @@ test('4. shows the 50 latest of 60 transactions, newest first, then the older on
     labels.map((label, index) => ({ label, bookingDate: addDays(organisation.today, -index) })),
   );
   // The list is virtualised: a tall window renders every row.
-  await app.page.setViewportSize({ width: 390, height: 2400 });
+  await app.page.setViewportSize({ width: 390, height: 4000 });
   await phone.launchSignedIn(await organisation.createUser());
   await app.getRow(account.label).click();
 

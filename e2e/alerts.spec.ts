@@ -10,28 +10,34 @@ const test = appTest.extend<{ message: PushMessage }>({
   },
 });
 
-test('goes from a notification on a cold start to the signature in 2 requests', async ({
-  app,
-  phone,
-  approver,
-  message,
-}) => {
-  await phone.installEnrolment(approver, { isSignedIn: true, hasBiometrics: true });
-  const requests = recordApiRequests(app.page);
-  const releaseApproval = await holdRequests(app.page, /\/approve$/);
-  await phone.tapNotification(message);
-  await app.getButton('Unlock with Face ID').click();
-  await app.getButton('Recognise me').click();
-  await app.getButton('Approve').click();
-  await app.getButton('Approve with Face ID').click();
-  await app.getButton('Recognise me').click();
+for (const appState of ['closed', 'open']) {
+  test(`goes from a notification to the signature in 2 requests with the app ${appState}`, async ({
+    app,
+    phone,
+    approver,
+    message,
+  }) => {
+    await phone.installEnrolment(approver, { isSignedIn: true, hasBiometrics: true });
+    if (appState === 'open') {
+      await phone.launchApp();
+      await expect(app.getRow('Operating account')).toBeVisible();
+    }
+    const requests = recordApiRequests(app.page);
+    const releaseApproval = await holdRequests(app.page, /\/approve$/);
+    await phone.tapNotification(message);
+    await app.getButton('Unlock with Face ID').click();
+    await app.getButton('Recognise me').click();
+    await app.getButton('Approve').click();
+    await app.getButton('Approve with Face ID').click();
+    await app.getButton('Recognise me').click();
 
-  await expect
-    .poll(() => excludeSessionRequests(requests))
-    .toEqual(['GET /orders/:id', 'POST /orders/:id/approve']);
-  releaseApproval();
-  await expect(app.getAlert('Your approval is recorded')).toBeVisible();
-});
+    await expect
+      .poll(() => excludeSessionRequests(requests))
+      .toEqual(['GET /orders/:id', 'POST /orders/:id/approve']);
+    releaseApproval();
+    await expect(app.getAlert('Your approval is recorded')).toBeVisible();
+  });
+}
 
 test('opens the order once for a notification tapped repeatedly while signed out', async ({
   app,

@@ -104,12 +104,6 @@ export class Phone {
     return this.page.evaluate(() => window.simulatedDevice.store.getState());
   }
 
-  /** Delivers a push message: to `PushGateway.onMessage`, or to the system while the app is closed. */
-  async emitPushMessage(message: PushMessage) {
-    await this.waitForDevice();
-    await this.page.evaluate(data => window.simulatedDevice.pushMessages.emit(data), message);
-  }
-
   /** Taps a notification, whether or not its banner is visible. A closed app starts. */
   async tapNotification(message: PushMessage) {
     await this.waitForDevice();

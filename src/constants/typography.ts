@@ -1,9 +1,9 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 export const MAX_FONT_SCALE = 2;
 
 // Each weight is its own family: with a fontWeight, Android falls back to the system font.
-export const TYPOGRAPHY = {
+export const TYPOGRAPHY = StyleSheet.create({
   display: { fontFamily: 'Sora-Bold', fontSize: 26 },
   heading: { fontFamily: 'Sora-SemiBold', fontSize: 17 },
   button: { fontFamily: 'Figtree-SemiBold', fontSize: 16 },
@@ -18,6 +18,6 @@ export const TYPOGRAPHY = {
   monoLarge: { fontFamily: 'SplineSansMono-Medium', fontSize: 20 },
   mono: { fontFamily: 'SplineSansMono-Medium', fontSize: 15 },
   monoSmall: { fontFamily: 'SplineSansMono-Medium', fontSize: 13 },
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof TYPOGRAPHY;

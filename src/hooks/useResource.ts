@@ -1,6 +1,6 @@
 import type { Page } from '@paraphe/schema';
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect, useMemo } from 'react';
+import { useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react';
 import { toAppError, type AppError } from '../services/appError';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectCanRequest } from '../store/selectors';
@@ -45,8 +45,10 @@ interface PagedQueryResult<Item> extends QueryResult<{ pages: Page<Item>[] }> {
 /** Only the visible screen queries. It refetches on focus, after Sign-in and on reconnection. */
 export function useQueryOptions(isEnabled = true): { skip: boolean } {
   const isFocused = useIsFocused();
+  // A screen is painted before it starts its request.
+  const isPainted = useDeferredValue(isFocused, false);
   const canRequest = useAppSelector(state => selectCanRequest(state) && !selectPendingTap(state));
-  return { skip: !(isEnabled && isFocused && canRequest) };
+  return { skip: !(isEnabled && isFocused && isPainted && canRequest) };
 }
 
 /** Copies a query's result to the offline cache under `key`, and returns the cached copy. */
@@ -56,7 +58,8 @@ export function useResource<Key extends CacheKey>(
 ): Resource<CachedData[Key]> {
   const dispatch = useAppDispatch();
   const entry = useAppSelector(state => selectCacheEntry(state, key));
-  const error = query.error && !query.isFetching ? toAppError(query.error) : null;
+  const cause = query.isFetching ? null : query.error;
+  const error = useMemo(() => (cause ? toAppError(cause) : null), [cause]);
   const isUnavailable = error?.code === 'notFound' || error?.code === 'role';
   const data = query.isFetching || error ? undefined : query.currentData;
   const loadedAt = query.startedTimeStamp;
@@ -66,15 +69,25 @@ export function useResource<Key extends CacheKey>(
     if (isUnavailable) dispatch(entryEvicted(key));
   }, [dispatch, key, data, loadedAt, isUnavailable]);
 
-  return {
-    data: entry?.data,
-    loadedAt: entry?.loadedAt,
-    error,
-    isUnavailable,
-    refresh: async () => {
-      await Promise.all([dispatch(refreshProfile()), query.isUninitialized || query.refetch()]);
-    },
-  };
+  // The resource keeps its identity while a request starts or the screen loses focus, so that a
+  // memoised list does not render again.
+  const latestQuery = useRef(query);
+  useLayoutEffect(() => {
+    latestQuery.current = query;
+  });
+  return useMemo(
+    () => ({
+      data: entry?.data,
+      loadedAt: entry?.loadedAt,
+      error,
+      isUnavailable,
+      refresh: async () => {
+        const { isUninitialized, refetch } = latestQuery.current;
+        await Promise.all([dispatch(refreshProfile()), isUninitialized || refetch()]);
+      },
+    }),
+    [dispatch, entry, error, isUnavailable],
+  );
 }
 
 type ListKey = { [Key in CacheKey]: CachedData[Key] extends unknown[] ? Key : never }[CacheKey];

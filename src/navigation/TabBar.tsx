@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { FLOATING_SHADOW, GUTTER, TAB_BAR_HEIGHT } from '../constants/layout';
 import { useTheme } from '../hooks/useTheme';
@@ -12,16 +12,23 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
   const paddingBottom = Math.max(insets.bottom, GUTTER);
   const focusedKey = state.routes[state.index]?.key ?? '';
   const screenStyle = descriptors[focusedKey]?.options.tabBarStyle as ViewStyle | undefined;
+  const openTab = useCallback(
+    (name: string) => navigation.navigate(name, undefined, { merge: true }),
+    [navigation],
+  );
   return (
     <View style={[styles.container, { paddingBottom }, screenStyle]}>
       <View style={[styles.backdrop, { backgroundColor: colors.background }]} />
-      <View role="tablist" style={[styles.bar, { backgroundColor: colors.card }]}>
+      <View
+        role="tablist"
+        style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.divider }]}
+      >
         {state.routes.map(route => (
           <TabButton
             key={route.key}
             name={route.name as keyof TabParamList}
             isSelected={route.key === focusedKey}
-            onPress={() => navigation.navigate(route.name, route.params)}
+            onPress={openTab}
           />
         ))}
       </View>
@@ -37,6 +44,7 @@ const styles = StyleSheet.create({
     height: TAB_BAR_HEIGHT,
     flexDirection: 'row',
     paddingHorizontal: 6,
+    borderWidth: 1,
     borderRadius: 28,
     boxShadow: FLOATING_SHADOW,
   },

@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Settings from 'lucide-react-native/icons/settings';
 import Signature from 'lucide-react-native/icons/signature';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
@@ -20,10 +20,14 @@ const MAX_BADGE_COUNT = 99;
 interface Props {
   name: keyof TabParamList;
   isSelected: boolean;
-  onPress(): void;
+  onPress(name: keyof TabParamList): void;
 }
 
-export function TabButton({ name, isSelected, onPress }: Props): ReactElement {
+export const TabButton = memo(function TabButton({
+  name,
+  isSelected,
+  onPress,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const count = useAppSelector(state => {
@@ -41,7 +45,7 @@ export function TabButton({ name, isSelected, onPress }: Props): ReactElement {
       role="tab"
       aria-selected={isSelected}
       aria-label={count > 0 ? labelWithCount : label}
-      onPress={onPress}
+      onPress={() => onPress(name)}
       style={styles.tab}
     >
       <View style={[styles.icon, isSelected && { backgroundColor: colors.primaryContainer }]}>
@@ -59,7 +63,7 @@ export function TabButton({ name, isSelected, onPress }: Props): ReactElement {
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tab: { flexGrow: 1, alignItems: 'center', gap: 2 },

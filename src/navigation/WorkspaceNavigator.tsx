@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
+import { hideMessage } from 'react-native-flash-message';
 import { useServerSync } from '../hooks/app/useServerSync';
 import { useTheme } from '../hooks/useTheme';
 import { AccountDetailScreen } from '../screens/accounts/AccountDetailScreen';
@@ -48,6 +49,8 @@ export function WorkspaceNavigator(): ReactElement {
       theme={theme}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
+      // A toast about one order must not be read as the result for the next.
+      onStateChange={() => hideMessage()}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />

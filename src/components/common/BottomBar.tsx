@@ -6,9 +6,11 @@ import { useTheme } from '../../hooks/useTheme';
 
 /** Holds a screen's main actions below its scrolling content. */
 export function BottomBar({ children }: { children: ReactNode }): ReactElement {
-  const backgroundColor = useTheme().colors.card;
+  const { card: backgroundColor, divider: borderColor } = useTheme().colors;
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, GUTTER);
-  return <View style={[styles.bar, { backgroundColor, paddingBottom }]}>{children}</View>;
+  return (
+    <View style={[styles.bar, { backgroundColor, borderColor, paddingBottom }]}>{children}</View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -16,6 +18,7 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingHorizontal: GUTTER,
     paddingTop: 14,
+    borderTopWidth: 1,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
     boxShadow: FLOATING_SHADOW,

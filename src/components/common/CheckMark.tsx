@@ -1,8 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
-import { Icon } from './Icon';
 
 interface Props {
   isChecked: boolean;
@@ -17,19 +15,21 @@ export function CheckMark({ isChecked, isDisabled, tone = 'primary' }: Props): R
   const backgroundColor = isChecked ? colors[tone] : colors.card;
   return (
     <View style={[styles.circle, { borderColor, backgroundColor }, isDisabled && styles.disabled]}>
-      {isChecked && <Icon icon={Check} color="onPrimary" size={15} />}
+      {isChecked && <View style={[styles.tick, { borderColor: colors.onPrimary }]} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  circle: {
-    width: 24,
-    height: 24,
-    borderRadius: 12,
-    borderWidth: 1.5,
-    alignItems: 'center',
-    justifyContent: 'center',
+  circle: { width: 24, height: 24, borderRadius: 12, borderWidth: 1.5, alignItems: 'center' },
+  // Two borders of a rotated box: Select all draws a screenful at once, where SVG is slow.
+  tick: {
+    width: 6,
+    height: 12,
+    marginTop: 4,
+    borderRightWidth: 2,
+    borderBottomWidth: 2,
+    transform: 'rotate(45deg)',
   },
   disabled: { borderStyle: 'dashed', opacity: 0.5 },
 });

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName, Tone } from '../../constants/colors';
 import { RADIUS, TOUCH_TARGET_SIZE } from '../../constants/layout';
@@ -12,14 +12,15 @@ interface IconProps {
 }
 
 /** Decorative: the text or control beside it carries the meaning. */
-export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon(props: IconProps): ReactElement {
+  const { icon: Glyph, color = 'text', size = 20 } = props;
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});
 
 interface IconTileProps {
   icon: LucideIcon;

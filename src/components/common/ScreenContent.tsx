@@ -71,7 +71,7 @@ export function ScreenList<Item extends { id: string }>(
       {...useScrollProps(resource, 0)}
       data={items}
       renderItem={renderItem}
-      windowSize={7}
+      windowSize={3}
       // Android would detach the header's focused search field.
       removeClippedSubviews={false}
       onScrollBeginDrag={Keyboard.dismiss}

@@ -1,5 +1,5 @@
 import type { OrderSummary } from '@paraphe/schema';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import {
   addToSelection,
   EMPTY_SELECTION,
@@ -18,7 +18,7 @@ export interface OrderSelection extends Selection {
 
 export function useOrderSelection(queue: readonly OrderSummary[]): OrderSelection {
   const [selection, setSelection] = useState(EMPTY_SELECTION);
-  const orders = listSelectedOrders(selection, queue);
+  const orders = useMemo(() => listSelectedOrders(selection, queue), [selection, queue]);
   const selectedIds = new Set(orders.map(order => order.id));
   return {
     ...selection,
@@ -29,7 +29,11 @@ export function useOrderSelection(queue: readonly OrderSummary[]): OrderSelectio
         setSelection(current => toggleInSelection(listSelectedOrders(current, queue), order)),
       [queue],
     ),
-    selectOrders: candidates => setSelection(addToSelection(orders, candidates)),
+    selectOrders: useCallback(
+      candidates =>
+        setSelection(current => addToSelection(listSelectedOrders(current, queue), candidates)),
+      [queue],
+    ),
     clearSelection: () => setSelection(EMPTY_SELECTION),
   };
 }

@@ -67,6 +67,16 @@ test('prompts and sends once on a double tap', async () => {
   expect(server.listRequests(APPROVE_URL)).toHaveLength(1);
 });
 
+test('removes the success toast on leaving the approved order', async () => {
+  const { server } = await openOrder();
+  server.handlers[APPROVE_URL] = () => ({ data: { ...server.order, status: 'approved' } });
+  await pressControl('Approve');
+  await pressControl('Approve with Face ID');
+  expect(screen.getByText('Your approval is recorded')).toBeOnTheScreen();
+  await pressControl('Back');
+  expect(screen.queryByText('Your approval is recorded')).toBeNull();
+});
+
 test('never resubmits after a timeout, and reuses requestId when the user retries', async () => {
   const { server } = await openOrder();
   server.handlers[APPROVE_URL] = () => ({ error: { code: 'timeout' } });

@@ -36,7 +36,10 @@ interface Props {
   debitAccount?: Account;
 }
 
-export function ApprovalReview({ orders, debitAccount }: Props): ReactElement {
+export const ApprovalReview = memo(function ApprovalReview({
+  orders,
+  debitAccount,
+}: Props): ReactElement {
   // The sheet opens with its first rows, and the others follow without blocking it.
   const renderedOrders = useDeferredValue(orders, orders.slice(0, MAX_SHORT_LIST_LENGTH));
   const isLongList = orders.length > MAX_SHORT_LIST_LENGTH;
@@ -58,4 +61,4 @@ export function ApprovalReview({ orders, debitAccount }: Props): ReactElement {
       {!isLongList && summary}
     </>
   );
-}
+});

@@ -5,7 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import History from 'lucide-react-native/icons/history';
 import SignatureIcon from 'lucide-react-native/icons/signature';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../../constants/colors';
 import { AppText } from '../../common/AppText';
@@ -50,7 +50,11 @@ function TimelineRow({ tile, title, signatures, children }: TimelineRowProps): R
   );
 }
 
-export function CircuitTimeline({ order }: { order: OrderDetail }): ReactElement {
+export const CircuitTimeline = memo(function CircuitTimeline({
+  order,
+}: {
+  order: OrderDetail;
+}): ReactElement {
   const { t } = useTranslation('orders', { keyPrefix: 'circuit' });
   const superseded = order.signatures.filter(signature => signature.isSuperseded);
   const current = order.signatures.filter(signature => !signature.isSuperseded);
@@ -77,4 +81,4 @@ export function CircuitTimeline({ order }: { order: OrderDetail }): ReactElement
       </ListCard>
     </Section>
   );
-}
+});

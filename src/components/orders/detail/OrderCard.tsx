@@ -1,6 +1,6 @@
 import { formatIban, type Account, type OrderSummary } from '@paraphe/schema';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
@@ -24,7 +24,7 @@ interface Props {
   debitAccount: Account | undefined;
 }
 
-export function OrderCard({ order, debitAccount }: Props): ReactElement {
+export const OrderCard = memo(function OrderCard({ order, debitAccount }: Props): ReactElement {
   const { t } = useTranslation('orders');
   const locale = useLocale();
   const formatInstant = useInstantFormatter('timestamp');
@@ -73,7 +73,7 @@ export function OrderCard({ order, debitAccount }: Props): ReactElement {
       </Column>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   group: { marginTop: 6 },

@@ -5,7 +5,7 @@ import {
   type OrderDetail,
   type OrderSummary,
 } from '@paraphe/schema';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommentForm } from '../../../hooks/orders/useCommentForm';
 import { useOrderDecision } from '../../../hooks/orders/useOrderDecision';
@@ -44,6 +44,8 @@ export function OrderView({
   const decision = useOrderDecision(order);
   const comment = useCommentForm(order.id);
   const { approval, rejection, orderToReject } = decision;
+  // The card and its warnings are painted first.
+  const isFirstFrame = useDeferredValue(false, true);
   const debitAccount = resource.data?.debitAccount;
   return (
     <>
@@ -53,7 +55,10 @@ export function OrderView({
       <ScreenContent resource={resource}>
         <OrderCard order={order} debitAccount={detail?.debitAccount} />
         <OrderWarnings order={order} decision={decision} />
-        {detail ? (
+        {!detail && (
+          <ResourceSkeleton resource={{ ...resource, data: detail }} blockHeights={[140, 120]} />
+        )}
+        {detail && !isFirstFrame && (
           <>
             <CircuitTimeline order={detail} />
             <OrderEvidence
@@ -62,11 +67,13 @@ export function OrderView({
               onAddComment={comment.openForm}
             />
           </>
-        ) : (
-          <ResourceSkeleton resource={{ ...resource, data: detail }} blockHeights={[140, 120]} />
         )}
       </ScreenContent>
-      <DecisionBar order={order} isDetailLoaded={detail !== undefined} decision={decision} />
+      <DecisionBar
+        order={order}
+        isDetailLoaded={detail !== undefined && !isFirstFrame}
+        decision={decision}
+      />
 
       {approval.confirmation && (
         <ApprovalSheet approval={approval} debitAccount={debitAccount} {...approval.confirmation} />

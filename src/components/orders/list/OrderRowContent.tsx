@@ -1,6 +1,6 @@
 import type { OrderSummary } from '@paraphe/schema';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../../hooks/useLocale';
@@ -20,9 +20,7 @@ interface Props {
   hasStatus: boolean;
 }
 
-// Memoised apart from the row, so that Select all renders only the checkboxes.
-export const OrderRowContent = memo(function OrderRowContent(props: Props): ReactElement {
-  const { order, currentDate, hasStatus } = props;
+export function OrderRowContent({ order, currentDate, hasStatus }: Props): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const locale = useLocale();
   const accountName = formatAccountName(order.debitAccountLabel, order.debitAccountMaskedNumber);
@@ -55,7 +53,7 @@ export const OrderRowContent = memo(function OrderRowContent(props: Props): Reac
       </Row>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   chips: { marginTop: 7 },

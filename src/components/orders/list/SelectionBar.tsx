@@ -57,6 +57,6 @@ export function SelectionBar({ orders, onReview }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  totals: { rowGap: 2 },
+  totals: { columnGap: 20, rowGap: 2 },
   total: { maxWidth: '100%' },
 });
