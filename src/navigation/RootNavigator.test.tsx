@@ -11,6 +11,13 @@ describe('start-up', () => {
     expect(services.attachmentDownloader.removeTemporaryFiles).toHaveBeenCalledTimes(1);
   });
 
+  test('does not write the restored enrolment and token back to the Keychain', async () => {
+    const { services } = await renderApp(({ services }) =>
+      jest.spyOn(services.credentialStore, 'setItem'),
+    );
+    expect(services.credentialStore.setItem.mock.calls.map(([key]) => key)).toEqual(['cacheKey']);
+  });
+
   test.each(['sessionExpired', 'network'])('opens Sign-in when GET /me gives %s', async code => {
     const { services } = await renderApp(({ server }) => {
       server.handlers['/api/me'] = () => ({ error: { code } });

@@ -44,7 +44,7 @@ export class OfflineCache {
     return this.enqueue(async () => {
       if (Object.keys(entries).length === 0) return this.removeAll();
       const { storage } = this.services;
-      const encryptionKey = await this.getEncryptionKey();
+      const encryptionKey = (await this.readEncryptionKey()) ?? (await this.createEncryptionKey());
       const timestamps: Record<string, number> = {};
       for (const [key, { data, loadedAt }] of Object.entries(entries)) {
         timestamps[key] = loadedAt;
@@ -79,7 +79,8 @@ export class OfflineCache {
   }
 
   private async readEntries(): Promise<CacheEntries> {
-    const encryptionKey = await this.getEncryptionKey();
+    const encryptionKey = await this.readEncryptionKey();
+    if (!encryptionKey) throw new Error('cacheKey is absent');
     const timestamps = await this.readValue<Record<string, number>>(encryptionKey, INDEX_KEY);
     const entries: CacheEntries = {};
     for (const [key, loadedAt] of Object.entries(timestamps)) {
@@ -88,12 +89,14 @@ export class OfflineCache {
     return entries;
   }
 
-  private async getEncryptionKey(): Promise<Uint8Array> {
-    const { credentialStore } = this.services;
-    const storedKey = await credentialStore.getItem('cacheKey');
-    if (storedKey !== null) return Buffer.from(storedKey, 'base64');
-    const encryptionKey = randomBytes(KEY_SIZE_BYTES);
-    await credentialStore.setItem('cacheKey', Buffer.from(encryptionKey).toString('base64'));
+  private async readEncryptionKey(): Promise<Uint8Array | null> {
+    const storedKey = await this.services.credentialStore.getItem('cacheKey');
+    return storedKey === null ? null : Buffer.from(storedKey, 'base64');
+  }
+
+  private async createEncryptionKey(): Promise<Uint8Array> {
+    const encryptionKey = Buffer.from(randomBytes(KEY_SIZE_BYTES));
+    await this.services.credentialStore.setItem('cacheKey', encryptionKey.toString('base64'));
     return encryptionKey;
   }
 

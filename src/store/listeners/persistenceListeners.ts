@@ -8,8 +8,9 @@ export function addPersistenceListeners(startListening: StartListening): void {
     saveValue: (services: StoreServices, value: Value) => Promise<void>,
   ): void {
     startListening({
+      // While starting, the state is being filled from the same stores.
       predicate: (_action, state, previousState) =>
-        selectValue(state) !== selectValue(previousState),
+        state.session.phase !== 'starting' && selectValue(state) !== selectValue(previousState),
       effect: (_action, { extra, getState }) => saveValue(extra, selectValue(getState())),
     });
   }
