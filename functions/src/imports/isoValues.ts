@@ -5,12 +5,21 @@ import { z } from 'zod';
 export const isoDecimalSchema = z
   .string()
   .regex(/^\+?(\d{1,40}(\.\d{0,40})?|\.\d{1,40})$/, 'expected an unsigned decimal such as 1250.00')
-  .overwrite(decimal => decimal.replace(/^\+|\.$/g, '').replace(/^\./, '0.'));
+  .overwrite(decimal => {
+    const digits = decimal.slice(
+      decimal[0] === '+' ? 1 : 0,
+      decimal.at(-1) === '.' ? -1 : undefined,
+    );
+    return digits[0] === '.' ? `0${digits}` : digits;
+  });
+
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
+const TIME_AND_OFFSET = /T[\d:.]+|(Z|[+-]\d\d:?\d\d)$/g;
 
 /** An xs:date or xs:dateTime. The calendar date is taken as written, whatever the offset. */
 export const isoDateSchema = z
   .string()
-  .overwrite(date => date.replace(/T[\d:.]+|(Z|[+-]\d\d:?\d\d)$/g, ''))
+  .overwrite(date => (date.length > DATE_LENGTH ? date.replace(TIME_AND_OFFSET, '') : date))
   .pipe(calendarDateSchema);
 
 export const isoIdentifierSchema = z.string().max(140);

@@ -1,4 +1,4 @@
-import type { FileErrorList } from '../FileErrorList';
+import type { FileErrorList, FilePosition } from '../FileErrorList';
 import type { AccountReference } from '../findAccount';
 import type { XmlRecord } from '../xml/XmlRecord';
 import { describeEntry } from './describeEntry';
@@ -20,11 +20,13 @@ import {
 /** Collects the records of one `Stmt` element. */
 export class StatementBuilder {
   private account?: AccountReference;
+  private accountCurrency?: string;
   private openingBalance?: Balance;
   private closingBalance?: Balance;
   private details: DetailTexts[] = [];
   private readonly entries: BookedEntry[] = [];
   private skippedCount = 0;
+  private readonly dates = new Map<string, string>();
 
   constructor(private readonly errors: FileErrorList) {}
 
@@ -62,7 +64,7 @@ export class StatementBuilder {
     const { details } = this;
     this.details = [];
     const { status, bankReference } = record.texts;
-    if (status && status.toUpperCase() !== 'BOOK') {
+    if (status && !/^BOOK$/i.test(status)) {
       this.skippedCount++;
       return;
     }
@@ -71,6 +73,7 @@ export class StatementBuilder {
     const bookingDate = fields.bookingDate ?? fields.valueDate ?? this.closingBalance?.date;
     if (!bookingDate)
       return this.errors.addError(record.position, 'Stmt/Ntry has no BookgDt or ValDt');
+    this.checkCurrency(fields.currency, record.getPosition('amount'));
     const { label, counterparty } = describeEntry(
       record.texts,
       details,
@@ -78,13 +81,11 @@ export class StatementBuilder {
     );
     this.entries.push({
       amount: getSignedAmount(fields),
-      currency: fields.currency,
-      bookingDate,
-      valueDate: fields.valueDate ?? bookingDate,
+      bookingDate: this.internDate(bookingDate),
+      valueDate: this.internDate(fields.valueDate ?? bookingDate),
       label,
       counterparty,
       bankReference,
-      position: record.getPosition('amount'),
     });
   }
 
@@ -97,13 +98,10 @@ export class StatementBuilder {
     if (!account) this.errors.addError(record.position, 'Stmt has no valid Acct');
     if (!account || !fields) return undefined;
 
-    const amounts = [closingBalance, openingBalance, ...entries].filter(item => item !== undefined);
-    const accountCurrency = account.accountCurrency ?? amounts[0]?.currency;
-    for (const amount of amounts.filter(item => item.currency !== accountCurrency)) {
-      this.errors.addError(
-        amount.position,
-        `${amount.position.path} currency ${amount.currency} differs from the account currency ${accountCurrency}`,
-      );
+    if (account.accountCurrency)
+      this.checkCurrency(account.accountCurrency, account.accountPosition);
+    for (const balance of [closingBalance, openingBalance]) {
+      if (balance) this.checkCurrency(balance.currency, balance.position);
     }
     const {
       sequenceNumber,
@@ -118,12 +116,32 @@ export class StatementBuilder {
     return {
       ...fields,
       ...account,
-      accountCurrency,
+      accountCurrency: this.accountCurrency,
       sequence,
       openingBalance,
       closingBalance,
       entries,
       skippedCount,
     };
+  }
+
+  /** Entries share one string per date, which leaves the garbage collector fewer objects to move. */
+  private internDate(date: string): string {
+    const internedDate = this.dates.get(date);
+    if (!internedDate) this.dates.set(date, date);
+    return internedDate ?? date;
+  }
+
+  /** An account with no `Ccy` has the currency of its balances, or else of its first entry. */
+  private checkCurrency(currency: string, position: FilePosition): void {
+    this.accountCurrency ??=
+      this.account?.accountCurrency ??
+      (this.closingBalance ?? this.openingBalance)?.currency ??
+      currency;
+    if (currency === this.accountCurrency) return;
+    this.errors.addError(
+      position,
+      `${position.path} currency ${currency} differs from the account currency ${this.accountCurrency}`,
+    );
   }
 }

@@ -20,8 +20,8 @@ function findCounterparty(
   return name ?? ((isDebit ? debtorAccount : creditorAccount) && oppositeName);
 }
 
-function listDistinct(texts: (string | undefined)[]): (string | undefined)[] {
-  return texts.length > 1 ? [...new Set(texts)] : texts;
+function joinDistinct(texts: readonly (string | undefined)[]): string | undefined {
+  return texts.length > 1 ? [...new Set(texts)].filter(Boolean).join('; ') : texts[0];
 }
 
 /** An entry with several details is a batch: no single detail may stand for the whole amount. */
@@ -30,16 +30,14 @@ export function describeEntry(
   details: readonly DetailTexts[],
   ownAccount: string,
 ): { label: string; counterparty: string | null } {
-  const names = listDistinct(details.map(detail => findCounterparty(entry, detail, ownAccount)));
-  const texts = listDistinct(
-    details.map(detail => getRemittanceText(detail) ?? detail.information),
-  );
+  const names = details.map(detail => findCounterparty(entry, detail, ownAccount));
   const label =
     (details.length > 1 && entry.information) ||
-    texts.filter(Boolean).join('; ') ||
+    joinDistinct(details.map(detail => getRemittanceText(detail) ?? detail.information)) ||
     entry.information ||
-    names.filter(Boolean).join('; ') ||
+    joinDistinct(names) ||
     (entry.entryReference ?? entry.bankCode ?? entry.bankReference ?? '');
-  const counterparty = names.length === 1 && formatLine(names[0] ?? '', MAX_COUNTERPARTY_LENGTH);
+  const hasOneParty = names.every(name => name === names[0]);
+  const counterparty = hasOneParty && formatLine(names[0] ?? '', MAX_COUNTERPARTY_LENGTH);
   return { label: formatLine(label, MAX_LABEL_LENGTH) || '—', counterparty: counterparty || null };
 }

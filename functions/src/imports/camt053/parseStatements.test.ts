@@ -84,6 +84,21 @@ test('reads a non-IBAN account, with the currency of its balance', () => {
   ]);
 });
 
+test('reports each entry in another currency than the first when the account has no Ccy', () => {
+  const dollarEntries = ['2', '3'].map(amount => buildEntry(amount, { currency: 'USD' }));
+  const xml = buildFile(buildEntry('1'), ...dollarEntries).replace('<Ccy>EUR</Ccy>', '');
+  expect(listFileErrors(parseStatements, xml)).toMatchObject(
+    dollarEntries.map(entry => ({ line: findLine(xml, entry) })),
+  );
+});
+
+test('refuses an entry in another currency that precedes Acct', () => {
+  const xml = buildFile().replace('<Acct>', `${buildEntry('1', { currency: 'USD' })}<Acct>`);
+  expect(listFileErrors(parseStatements, xml)).toMatchObject([
+    { message: expect.stringMatching(/EUR differs .* USD/) },
+  ]);
+});
+
 test.each([
   ['a third decimal', buildEntry('1.005'), 'Stmt/Ntry/Amt "1.005": expected at most'],
   ['a third decimal in the balance', buildBalance('CLBD', '1.005'), 'Stmt/Bal/Amt "1.005"'],

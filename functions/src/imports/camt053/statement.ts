@@ -10,13 +10,11 @@ export interface Balance {
 
 export interface BookedEntry {
   amount: string;
-  currency: string;
   bookingDate: string;
   valueDate: string;
   label: string;
   counterparty: string | null;
   bankReference: string | undefined;
-  position: FilePosition;
 }
 
 /** Orders the statements of one account that close on the same date. */

@@ -3,29 +3,39 @@ import type { RecordMapping } from './XmlRecord';
 /** One element name on the path to a record or a field. */
 export interface PathNode {
   name: string;
+  nameHash: number;
   path: string;
   parent: PathNode | undefined;
-  /** Indexed by name length, which is faster than hashing each tag's name for a Map. */
-  childrenByLength: PathNode[][];
+  children: PathNode[];
   mapping: RecordMapping | undefined;
-  textField: string | undefined;
-  attribute: { name: string; field: string } | undefined;
+  textFieldIndex: number | undefined;
+  attribute: { name: string; fieldIndex: number } | undefined;
+}
+
+/** Tells most siblings apart without reading the whole name, as a Map would for each tag. */
+function hashName(name: string): number {
+  return name.length * 128 + name.charCodeAt(0);
 }
 
 function createNode(name: string, path: string, parent?: PathNode): PathNode {
   return {
     name,
+    nameHash: hashName(name),
     path,
     parent,
-    childrenByLength: [],
+    children: [],
     mapping: undefined,
-    textField: undefined,
+    textFieldIndex: undefined,
     attribute: undefined,
   };
 }
 
-export function findChild(parent: PathNode, name: string): PathNode | undefined {
-  return parent.childrenByLength[name.length]?.find(child => child.name === name);
+export function findChild({ children }: PathNode, name: string): PathNode | undefined {
+  const nameHash = hashName(name);
+  for (const child of children) {
+    if (child.nameHash === nameHash && child.name === name) return child;
+  }
+  return undefined;
 }
 
 function insertPath(root: PathNode, path: string): PathNode {
@@ -33,7 +43,7 @@ function insertPath(root: PathNode, path: string): PathNode {
     let child = findChild(parent, name);
     if (!child) {
       child = createNode(name, names.slice(0, index + 1).join('/'), parent);
-      (parent.childrenByLength[name.length] ??= []).push(child);
+      parent.children.push(child);
     }
     return child;
   }, root);
@@ -44,14 +54,14 @@ export function buildPathTree(rootName: string, mappings: readonly RecordMapping
   const root = createNode(rootName, rootName);
   for (const mapping of mappings) {
     insertPath(root, mapping.path).mapping = mapping;
-    for (const [field, fieldPaths] of Object.entries(mapping.fields)) {
+    Object.values(mapping.fields).forEach((fieldPaths, fieldIndex) => {
       for (const fieldPath of fieldPaths) {
         const [elementPath, attributeName] = fieldPath.split('/@');
         const node = insertPath(root, `${mapping.path}/${elementPath}`);
-        if (attributeName) node.attribute = { name: attributeName, field };
-        else node.textField = field;
+        if (attributeName) node.attribute = { name: attributeName, fieldIndex };
+        else node.textFieldIndex = fieldIndex;
       }
-    }
+    });
   }
   return root;
 }

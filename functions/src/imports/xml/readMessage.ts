@@ -66,11 +66,11 @@ export function readMessage(
       outerRecords.push(record);
       record = new XmlRecord(mapping, { line, column, path }, errors);
     }
-    if (attribute) appendText(attribute.field, tag.attributes[attribute.name] ?? '', path);
+    if (attribute) appendText(attribute.fieldIndex, tag.attributes[attribute.name] ?? '', path);
   }
 
-  function appendText(field: string, text: string, path: string): void {
-    record?.appendText(field, text, { line: textLine, column: textColumn, path });
+  function appendText(fieldIndex: number, text: string, path: string): void {
+    record?.appendText(fieldIndex, text, { line: textLine, column: textColumn, path });
   }
 
   function closeElement(text: string): void {
@@ -78,7 +78,7 @@ export function readMessage(
       unmappedDepth--;
       return;
     }
-    if (node?.textField) appendText(node.textField, text, node.path);
+    if (node?.textFieldIndex !== undefined) appendText(node.textFieldIndex, text, node.path);
     if (node?.mapping && record) {
       node.mapping.handleRecord(record);
       record = outerRecords.pop();

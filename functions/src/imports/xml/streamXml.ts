@@ -29,7 +29,7 @@ export function streamXml(bytes: Buffer, listener: ElementListener, errors: File
   let depth = 0;
   let text = '';
   const appendText = (chunk: string): void => {
-    text += chunk;
+    text = text ? text + chunk : chunk;
   };
 
   parser.on('error', ({ message }) => throwSyntaxError(`malformed XML: ${message.slice(0, 200)}`));
