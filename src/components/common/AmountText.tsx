@@ -5,6 +5,7 @@ import { MAX_FONT_SCALE, TYPOGRAPHY } from '../../constants/typography';
 import { useLocale } from '../../hooks/useLocale';
 import { useTheme } from '../../hooks/useTheme';
 import { formatAmount } from '../../utils/formatAmount';
+import { getSharedStyle } from '../../utils/getSharedStyle';
 import { AppText, type AppTextProps } from './AppText';
 
 /** The advance of a Spline Sans Mono glyph, in em, with a margin for rounding. */
@@ -29,7 +30,12 @@ export function AmountText(props: Props): ReactElement {
   const fittingSize = Math.max(MIN_FONT_SIZE, Math.floor((width - inset) / textWidthEm));
   const fontSize = Math.min(TYPOGRAPHY[variant].fontSize, fittingSize);
   return (
-    <AppText variant={variant} align="right" {...textProps} style={[{ fontSize }, style]}>
+    <AppText
+      variant={variant}
+      align="right"
+      {...textProps}
+      style={[getSharedStyle('fontSize', fontSize), style]}
+    >
       {text}
     </AppText>
   );

@@ -3,6 +3,7 @@ import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '../../constants/typography';
 import { useTheme } from '../../hooks/useTheme';
+import { getSharedStyle } from '../../utils/getSharedStyle';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -22,7 +23,12 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-      style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        TYPOGRAPHY[variant],
+        getSharedStyle('color', colors[color]),
+        getSharedStyle('textAlign', align),
+        style,
+      ]}
     />
   );
 }

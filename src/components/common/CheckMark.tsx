@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
+import { getSharedStyle } from '../../utils/getSharedStyle';
 
 interface Props {
   isChecked: boolean;
@@ -14,8 +15,15 @@ export function CheckMark({ isChecked, isDisabled, tone = 'primary' }: Props): R
   const borderColor = isChecked || tone === 'error' ? colors[tone] : colors.outline;
   const backgroundColor = isChecked ? colors[tone] : colors.card;
   return (
-    <View style={[styles.circle, { borderColor, backgroundColor }, isDisabled && styles.disabled]}>
-      {isChecked && <View style={[styles.tick, { borderColor: colors.onPrimary }]} />}
+    <View
+      style={[
+        styles.circle,
+        getSharedStyle('borderColor', borderColor),
+        getSharedStyle('backgroundColor', backgroundColor),
+        isDisabled && styles.disabled,
+      ]}
+    >
+      {isChecked && <View style={[styles.tick, getSharedStyle('borderColor', colors.onPrimary)]} />}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
+import { getSharedStyle } from '../../utils/getSharedStyle';
 
 const MIN_START_WIDTH = 110;
 
@@ -14,8 +15,10 @@ interface Props {
 export function SplitRow({ start, end, align = 'center' }: Props): ReactElement {
   const { fontScale } = useTheme().window;
   return (
-    <View style={[styles.row, { alignItems: align }]}>
-      <View style={[styles.start, { flexBasis: MIN_START_WIDTH * fontScale }]}>{start}</View>
+    <View style={[styles.row, getSharedStyle('alignItems', align)]}>
+      <View style={[styles.start, getSharedStyle('flexBasis', MIN_START_WIDTH * fontScale)]}>
+        {start}
+      </View>
       <View style={styles.end}>{end}</View>
     </View>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { getSharedStyle } from '../../utils/getSharedStyle';
 
 interface Props extends ViewProps {
   gap?: number;
@@ -12,7 +13,13 @@ export function Column({ gap = 2, align, fill, style, ...viewProps }: Props): Re
   return (
     <View
       {...viewProps}
-      style={[{ columnGap: gap, rowGap: gap, alignItems: align }, fill && styles.fill, style]}
+      style={[
+        getSharedStyle('columnGap', gap),
+        getSharedStyle('rowGap', gap),
+        getSharedStyle('alignItems', align),
+        fill && styles.fill,
+        style,
+      ]}
     />
   );
 }
