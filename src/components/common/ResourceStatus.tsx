@@ -8,17 +8,28 @@ import { ErrorNotice } from './ErrorNotice';
 import { LoadingSkeleton } from './LoadingSkeleton';
 import { OfflineNotice } from './OfflineNotice';
 
-/** The offline banner with the data's timestamp, or the retry banner. */
-export function ResourceBanner({ resource }: { resource: Resource }): ReactElement | null {
+function StaleDataNotice({
+  resource,
+  isOffline,
+}: {
+  resource: Resource;
+  isOffline: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const formatInstant = useInstantFormatter();
-  const isOffline = useAppSelector(selectIsOffline);
   const { loadedAt, error, refresh } = resource;
   const timestamp = loadedAt ? t('updated', { instant: formatInstant(loadedAt) }) : undefined;
 
   if (isOffline) return <OfflineNotice body={timestamp ?? t('offline.notCached')} />;
   const action = { label: t('retry'), onPress: () => void refresh() };
   return <ErrorNotice error={error} body={timestamp} action={action} />;
+}
+
+/** The offline banner with the data's timestamp, or the retry banner. */
+export function ResourceBanner({ resource }: { resource: Resource }): ReactElement | null {
+  const isOffline = useAppSelector(selectIsOffline);
+  if (!isOffline && !resource.error) return null;
+  return <StaleDataNotice resource={resource} isOffline={isOffline} />;
 }
 
 interface SkeletonProps {

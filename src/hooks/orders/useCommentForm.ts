@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { showMessage } from 'react-native-flash-message';
 import { v4 as createUuid } from 'uuid';
 import { useAddCommentMutation } from '../../store/api/ordersApi';
-import { useTextForm, type TextForm } from './useTextForm';
+import { createTextResolver, useTextForm, type TextForm } from './useTextForm';
+
+const bodyResolver = createTextResolver(commentInputSchema.shape.body);
 
 export function useCommentForm(orderId: string): TextForm {
   const { t } = useTranslation('orders');
   const [addComment] = useAddCommentMutation();
   // A retry of the same body reuses its id, so that a lost response cannot add it twice.
   const unconfirmedComment = useRef<CommentInput | null>(null);
-  return useTextForm(commentInputSchema.shape.body, async (body, clearText) => {
+  return useTextForm(bodyResolver, async (body, clearText) => {
     if (unconfirmedComment.current?.body !== body) {
       unconfirmedComment.current = { id: createUuid(), body };
     }

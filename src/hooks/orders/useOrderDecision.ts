@@ -12,7 +12,9 @@ import { useApproveOrderMutation, useRejectOrderMutation } from '../../store/api
 import { createOrderSnapshot } from '../../utils/orderSnapshot';
 import { useApproval, type Approval } from './useApproval';
 import { useDecision, type DecisionFailure } from './useDecision';
-import { useTextForm, type TextForm } from './useTextForm';
+import { createTextResolver, useTextForm, type TextForm } from './useTextForm';
+
+const reasonResolver = createTextResolver(rejectionRequestSchema.shape.reason);
 
 export interface OrderDecision {
   approval: Approval;
@@ -43,7 +45,7 @@ export function useOrderDecision(order: OrderSummary): OrderDecision {
     showMessage({ type: 'success', message: t('outcome.approve') });
   });
 
-  const rejection = useTextForm(rejectionRequestSchema.shape.reason, (reason, clearText) =>
+  const rejection = useTextForm(reasonResolver, (reason, clearText) =>
     decision.sendDecision([order.id], async () => {
       const { requestId } = decision;
       await rejectOrder({ requestId, order: createOrderSnapshot(reviewedOrder), reason }).unwrap();

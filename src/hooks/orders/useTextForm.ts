@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, type Control } from 'react-hook-form';
+import { useForm, type Control, type Resolver } from 'react-hook-form';
 import { z } from 'zod';
 import { useAsyncAction, type ActionStatus } from '../useAsyncAction';
 
@@ -14,14 +14,17 @@ export interface TextForm {
   submitForm(): void;
 }
 
+export function createTextResolver(textSchema: z.ZodString): Resolver<{ text: string }> {
+  return zodResolver(z.object({ text: textSchema }));
+}
+
 /** A one-field form in a sheet. `sendText` calls `clearText` once the text is safely stored. */
 export function useTextForm(
-  textSchema: z.ZodString,
+  resolver: Resolver<{ text: string }>,
   sendText: (text: string, clearText: () => void) => Promise<void>,
 ): TextForm {
   const [isOpen, setIsOpen] = useState(false);
   const { runAction, clearError, ...status } = useAsyncAction();
-  const [resolver] = useState(() => zodResolver(z.object({ text: textSchema })));
   const { control, handleSubmit, reset } = useForm({ resolver, defaultValues: { text: '' } });
   const submitForm = handleSubmit(({ text }) =>
     runAction(async () => {
