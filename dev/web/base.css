@@ -76,3 +76,10 @@ body {
 [aria-modal] > div > div > div {
   overflow: clip !important;
 }
+
+/* A phone keeps the layout of a covered screen. In a browser the stack navigator discards it with
+   `display: none`, so that going back lays out every row again. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
