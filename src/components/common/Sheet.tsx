@@ -2,16 +2,17 @@ import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet } from 'react-native';
-import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
-import { GUTTER, ITEM_GAP } from '../../constants/layout';
-import { useActivityRecorder } from '../../hooks/useActivityRecorder';
+import { Modal, StyleSheet, View } from 'react-native';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { GUTTER } from '../../constants/layout';
 import { useTheme } from '../../hooks/useTheme';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsUnlocked } from '../../store/slices/sessionSlice';
 import { AppWindow } from '../app/AppWindow';
 import { Heading } from './AppText';
+import { DeferredMount } from './Deferred';
 import { IconButton } from './IconButton';
+import { SheetContent } from './SheetContent';
 import { Column, Row } from './Stack';
 
 const MODAL_DISMISSAL_DELAY_MS = 100;
@@ -22,14 +23,15 @@ interface Props {
   isBusy?: boolean;
   /** Stays visible while the content scrolls. */
   footer?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
+  /** Renders a SheetList, which replaces `children`. */
+  list?: ReactElement;
   onClose(): void;
 }
 
-function SheetPanel({ title, isBusy, footer, children, onClose }: Props): ReactElement {
+function SheetPanel({ title, isBusy, footer, children, list, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const recordActivity = useActivityRecorder();
   const sheetRef = useRef<ActionSheetRef>(null);
   // The library keeps the first render's gesture handlers, so they read the state from a ref.
   const canClose = useRef(true);
@@ -48,7 +50,7 @@ function SheetPanel({ title, isBusy, footer, children, onClose }: Props): ReactE
       disableElevation
       drawUnderStatusBar={false}
       enableGesturesInScrollView={false}
-      defaultOverlayOpacity={0.5}
+      defaultOverlayOpacity={0.35}
       backdropProps={{ accessible: false, tabIndex: -1, 'aria-hidden': true }}
       containerStyle={{ ...styles.panel, backgroundColor: colors.card }}
       indicatorStyle={{ ...styles.indicator, backgroundColor: colors.divider }}
@@ -61,15 +63,7 @@ function SheetPanel({ title, isBusy, footer, children, onClose }: Props): ReactE
         </Column>
         <IconButton icon={X} label={t('close')} isDisabled={isBusy} onPress={onClose} />
       </Row>
-      <ScrollView
-        tabIndex={0}
-        style={styles.scroll}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-        onScroll={recordActivity}
-      >
-        {children}
-      </ScrollView>
+      {list ?? <SheetContent>{children}</SheetContent>}
       {footer && <Column style={styles.footer}>{footer}</Column>}
     </ActionSheet>
   );
@@ -98,16 +92,25 @@ export function Sheet(props: Props): ReactElement | null {
       aria-label={props.title}
       onRequestClose={() => props.isBusy || props.onClose()}
     >
-      <AppWindow>{isVisible && <SheetPanel {...props} />}</AppWindow>
+      <AppWindow>
+        {isVisible && (
+          <>
+            <View style={[StyleSheet.absoluteFill, styles.scrim]} />
+            <DeferredMount>
+              <SheetPanel {...props} />
+            </DeferredMount>
+          </>
+        )}
+      </AppWindow>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
+  // Answers the tap at once. The library's overlay fades in only after it has measured the panel.
+  scrim: { backgroundColor: 'black', opacity: 0.25 },
   panel: { borderTopLeftRadius: 24, borderTopRightRadius: 24 },
   indicator: { width: 40, height: 4, marginTop: 10, marginBottom: 0 },
   header: { paddingLeft: GUTTER, paddingRight: 6 },
-  scroll: { flexGrow: 0, flexShrink: 1 },
-  content: { gap: ITEM_GAP, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GUTTER },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GUTTER },
 });

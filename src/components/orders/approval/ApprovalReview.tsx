@@ -1,35 +1,24 @@
 import type { Account, OrderSummary } from '@paraphe/schema';
-import { memo, useDeferredValue, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useWarningFormatter } from '../../../hooks/orders/useWarningFormatter';
-import { Caption } from '../../common/AppText';
-import { DividedList, Divider } from '../../common/Card';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ITEM_GAP } from '../../../constants/layout';
+import { Divider } from '../../common/Card';
+import { SheetList } from '../../common/SheetContent';
 import { Column } from '../../common/Stack';
 import { ApprovalTotals } from './ApprovalTotals';
 import { DebitBalances } from './DebitBalances';
-import { PaymentLine } from './PaymentLine';
+import { ReviewedOrder } from './ReviewedOrder';
 
 /** Above this count the summary comes first, since it would otherwise be out of view. */
 const MAX_SHORT_LIST_LENGTH = 4;
 
-const ReviewedOrder = memo(function ReviewedOrder({
-  order,
-}: {
-  order: OrderSummary;
-}): ReactElement {
-  const { t } = useTranslation('orders');
-  const formatWarning = useWarningFormatter();
+function Separator(): ReactElement {
   return (
-    <Column gap={4}>
-      <PaymentLine order={order} />
-      {order.warnings.map(warning => (
-        <Caption key={warning.kind} color={warning.level === 'critical' ? 'error' : 'warning'}>
-          {`${t(`warnings.${warning.kind}.title`)}. ${formatWarning(warning, order.currency)}`}
-        </Caption>
-      ))}
-    </Column>
+    <View style={styles.separator}>
+      <Divider />
+    </View>
   );
-});
+}
 
 interface Props {
   orders: readonly OrderSummary[];
@@ -40,25 +29,29 @@ export const ApprovalReview = memo(function ApprovalReview({
   orders,
   debitAccount,
 }: Props): ReactElement {
-  // The sheet opens with its first rows, and the others follow without blocking it.
-  const renderedOrders = useDeferredValue(orders, orders.slice(0, MAX_SHORT_LIST_LENGTH));
   const isLongList = orders.length > MAX_SHORT_LIST_LENGTH;
   const summary = (
-    <>
+    <Column gap={ITEM_GAP} style={isLongList ? styles.header : styles.footer}>
       {orders.length > 1 ? <ApprovalTotals orders={orders} /> : <Divider />}
       <DebitBalances orders={orders} debitAccount={debitAccount} />
       {isLongList && <Divider />}
-    </>
+    </Column>
   );
   return (
-    <>
-      {isLongList && summary}
-      <DividedList>
-        {renderedOrders.map(order => (
-          <ReviewedOrder key={order.id} order={order} />
-        ))}
-      </DividedList>
-      {!isLongList && summary}
-    </>
+    <SheetList
+      data={orders}
+      renderItem={({ item }) => <ReviewedOrder order={item} />}
+      // The other rows of a long list follow while the sheet slides in.
+      initialNumToRender={isLongList ? 1 : orders.length}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={isLongList ? summary : null}
+      ListFooterComponent={isLongList ? null : summary}
+    />
   );
+});
+
+const styles = StyleSheet.create({
+  separator: { paddingVertical: ITEM_GAP },
+  header: { paddingBottom: ITEM_GAP },
+  footer: { paddingTop: ITEM_GAP },
 });

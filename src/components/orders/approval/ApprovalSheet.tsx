@@ -75,8 +75,12 @@ export function ApprovalSheet({ approval, orders, result, debitAccount }: Props)
     </>
   );
   return (
-    <Sheet title={title} isBusy={status.isPending} footer={footer} onClose={onClose}>
-      <ApprovalReview orders={orders} debitAccount={debitAccount} />
-    </Sheet>
+    <Sheet
+      title={title}
+      isBusy={status.isPending}
+      list={<ApprovalReview orders={orders} debitAccount={debitAccount} />}
+      footer={footer}
+      onClose={onClose}
+    />
   );
 }
