@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
+import { DeferredUpdate } from '../../components/common/Deferred';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ApprovalSheet } from '../../components/orders/approval/ApprovalSheet';
@@ -25,15 +26,17 @@ export function ApprovalsScreen({ route }: TabScreenProps<'Approvals'>): ReactEl
   const cancelButton = <Button variant="text" label={t('common:cancel')} onPress={cancelBatch} />;
   return (
     <Screen>
-      <ScreenHeader
-        title={t('title')}
-        resource={resource}
-        action={isQueue && canCancel && cancelButton}
-      >
-        {isQueue && failure && <BatchFailureNotice failure={failure} queue={resource} />}
-        {isQueue && !failure && <DeselectionNotice orders={selection.updatedOrders} />}
-        {isQueue && <ExclusionNotice selection={selection} />}
-      </ScreenHeader>
+      <DeferredUpdate>
+        <ScreenHeader
+          title={t('title')}
+          resource={resource}
+          action={isQueue && canCancel && cancelButton}
+        >
+          {isQueue && failure && <BatchFailureNotice failure={failure} queue={resource} />}
+          {isQueue && !failure && <DeselectionNotice orders={selection.updatedOrders} />}
+          {isQueue && <ExclusionNotice selection={selection} />}
+        </ScreenHeader>
+      </DeferredUpdate>
       <SelectedOrdersContext value={selection.orders}>
         <OrderList
           listFilter={listFilter}
@@ -43,12 +46,14 @@ export function ApprovalsScreen({ route }: TabScreenProps<'Approvals'>): ReactEl
           onSelectAll={selection.selectOrders}
         />
       </SelectedOrdersContext>
-      {isQueue && selection.orders.length > 0 && (
-        <SelectionBar
-          orders={selection.orders}
-          onReview={() => approval.openConfirmation(selection.orders)}
-        />
-      )}
+      <DeferredUpdate>
+        {isQueue && selection.orders.length > 0 && (
+          <SelectionBar
+            orders={selection.orders}
+            onReview={() => approval.openConfirmation(selection.orders)}
+          />
+        )}
+      </DeferredUpdate>
       {approval.confirmation && <ApprovalSheet approval={approval} {...approval.confirmation} />}
     </Screen>
   );
