@@ -135,6 +135,38 @@ test('shows a signature that an edit superseded', async ({ app, phone, organisat
   await expect(app.getGroup('Superseded')).toContainText('Alice Martin approved today');
 });
 
+test('keeps the headings at their position from the preview to the full Order detail', async ({
+  app,
+  phone,
+  approver,
+  order,
+}) => {
+  await phone.launchSignedIn(approver);
+  const renders = await app.page.evaluateHandle(async () => {
+    await document.fonts.load('17px Sora-SemiBold');
+    const positionsByRender: Record<string, number[][]> = {};
+    new MutationObserver(() => {
+      const screen = document
+        .querySelector('[aria-label="Back"]')
+        ?.closest('[style*="display: flex"]');
+      if (!screen) return;
+      const renderName = screen.querySelector('[role="group"]') ? 'full' : 'preview';
+      positionsByRender[renderName] ??= [...screen.querySelectorAll('h1')]
+        .slice(0, 2)
+        .map(heading => {
+          const { x, y } = heading.getBoundingClientRect();
+          return [x, y];
+        });
+    }).observe(document.body, { childList: true, subtree: true });
+    return positionsByRender;
+  });
+  await app.openOrder(order.beneficiaryName);
+
+  const { preview, full } = await renders.jsonValue();
+  expect(preview).toHaveLength(2);
+  expect(full).toEqual(preview);
+});
+
 test('shows an order from its row, and a screen already seen, before any response', async ({
   app,
   phone,

@@ -1,6 +1,5 @@
 import type { Page } from '@paraphe/schema';
-import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react';
+import { useLayoutEffect, useMemo, useRef } from 'react';
 import { toAppError, type AppError } from '../services/appError';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectCanRequest } from '../store/selectors';
@@ -13,6 +12,7 @@ import {
 } from '../store/slices/cacheSlice';
 import { selectPendingTap } from '../store/slices/notificationsSlice';
 import { refreshProfile } from '../store/thunks/session';
+import { useDeferredFocus } from './useDeferredFocus';
 
 /** Server data as a screen shows it: the last loaded copy, and the state of its refresh. */
 export interface Resource<Data = unknown> {
@@ -44,11 +44,9 @@ interface PagedQueryResult<Item> extends QueryResult<{ pages: Page<Item>[] }> {
 
 /** Only the visible screen queries. It refetches on focus, after Sign-in and on reconnection. */
 export function useQueryOptions(isEnabled = true): { skip: boolean } {
-  const isFocused = useIsFocused();
-  // A screen is painted before it starts its request.
-  const isPainted = useDeferredValue(isFocused, false);
+  const isFocused = useDeferredFocus();
   const canRequest = useAppSelector(state => selectCanRequest(state) && !selectPendingTap(state));
-  return { skip: !(isEnabled && isFocused && isPainted && canRequest) };
+  return { skip: !(isEnabled && isFocused && canRequest) };
 }
 
 /** Copies a query's result to the offline cache under `key`, and returns the cached copy. */

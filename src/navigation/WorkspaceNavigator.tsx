@@ -6,6 +6,8 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
 import { hideMessage } from 'react-native-flash-message';
+import { DeferredMount } from '../components/common/Deferred';
+import { OrderPreview } from '../components/orders/detail/OrderPreview';
 import { useServerSync } from '../hooks/app/useServerSync';
 import { useTheme } from '../hooks/useTheme';
 import { AccountDetailScreen } from '../screens/accounts/AccountDetailScreen';
@@ -60,6 +62,13 @@ export function WorkspaceNavigator(): ReactElement {
           component={OrderDetailScreen}
           // One screen per order: acknowledgements and typed text never pass to another order.
           getId={({ params }) => params.orderId}
+          layout={({ route, navigation, children }) => (
+            <DeferredMount
+              fallback={<OrderPreview orderId={route.params.orderId} onBack={navigation.goBack} />}
+            >
+              {children}
+            </DeferredMount>
+          )}
         />
         <Stack.Screen name="AttachmentViewer" component={AttachmentViewerScreen} />
       </Stack.Navigator>

@@ -1,4 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,52 +6,33 @@ import { GUTTER, ITEM_GAP } from '../../constants/layout';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { Resource } from '../../hooks/useResource';
 import { useTheme } from '../../hooks/useTheme';
-import { Caption, Heading } from './AppText';
 import { IconButton } from './IconButton';
 import { ResourceBanner } from './ResourceStatus';
-import { Column, Row } from './Stack';
+import { TitleBar, type TitleBarProps } from './TitleBar';
 
-const MAX_HEADING_LENGTH = 32;
-
-interface Props {
-  title: string;
-  overline?: string;
-  /** Adds the refresh button, and the offline or retry banner. */
+interface Props extends TitleBarProps {
+  /** Adds the offline or retry banner, and a refresh button when there is no `action`. */
   resource?: Resource;
-  /** Replaces the refresh button. */
-  action?: ReactNode;
   /** Notices that stay visible while the content scrolls. */
   children?: ReactNode;
-  onBack?(): void;
 }
 
-export function ScreenHeader(props: Props): ReactElement {
-  const { title, overline, resource, action, children, onBack } = props;
+export function ScreenHeader({ resource, action, children, ...titleProps }: Props): ReactElement {
   const { t } = useTranslation();
   const { isPending, runAction } = useAsyncAction();
   // With large text, the notices would otherwise leave no room for the content.
   const maxHeight = useTheme().window.height / 3;
-  const subpageVariant = title.length > MAX_HEADING_LENGTH ? 'label' : 'heading';
+  const refreshButton = resource && (
+    <IconButton
+      icon={RefreshCw}
+      label={t('refresh')}
+      isDisabled={isPending}
+      onPress={() => runAction(resource.refresh)}
+    />
+  );
   return (
-    <View style={styles.header}>
-      <Row style={styles.titleRow}>
-        {onBack && <IconButton icon={ChevronLeft} label={t('back')} onPress={onBack} />}
-        <Column fill gap={0}>
-          {overline !== undefined && <Caption maxFontSizeMultiplier={1.3}>{overline}</Caption>}
-          <Heading variant={onBack ? subpageVariant : 'display'} maxFontSizeMultiplier={1.3}>
-            {title}
-          </Heading>
-        </Column>
-        {action ||
-          (resource && (
-            <IconButton
-              icon={RefreshCw}
-              label={t('refresh')}
-              isDisabled={isPending}
-              onPress={() => runAction(resource.refresh)}
-            />
-          ))}
-      </Row>
+    <View>
+      <TitleBar {...titleProps} action={action || refreshButton} />
       <ScrollView
         alwaysBounceVertical={false}
         style={{ maxHeight }}
@@ -68,7 +48,5 @@ export function ScreenHeader(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: GUTTER },
-  titleRow: { minHeight: 48, marginVertical: ITEM_GAP },
-  notices: { gap: ITEM_GAP },
+  notices: { gap: ITEM_GAP, paddingHorizontal: GUTTER },
 });

@@ -1,23 +1,19 @@
-import { formatIban, type Account, type OrderSummary } from '@paraphe/schema';
+import type { Account, OrderSummary } from '@paraphe/schema';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useInstantFormatter } from '../../../hooks/useInstantFormatter';
 import { useLocale } from '../../../hooks/useLocale';
 import { formatDate } from '../../../utils/formatDate';
 import { formatAccountName } from '../../../utils/formatText';
-import { HeadlineAmount } from '../../common/AmountText';
-import { AppText, Heading } from '../../common/AppText';
 import { Card, Divider } from '../../common/Card';
 import { Chip } from '../../common/Chip';
 import { DetailRow } from '../../common/DetailRow';
-import { SplitRow } from '../../common/SplitRow';
 import { Column, Row } from '../../common/Stack';
 import { DebitBalance } from '../DebitBalance';
-import { OrderStatusChip } from '../OrderStatusChip';
 import { SignatureProgress } from '../SignatureProgress';
+import { OrderHeadline } from './OrderHeadline';
 
 interface Props {
   order: OrderSummary;
@@ -29,7 +25,6 @@ export const OrderCard = memo(function OrderCard({ order, debitAccount }: Props)
   const locale = useLocale();
   const formatInstant = useInstantFormatter('timestamp');
   const isPending = order.status === 'pending';
-  const isExpiringToday = order.executionDate === useCurrentDate() && isPending;
   const verification = order.beneficiaryVerification?.result;
   const fields = {
     reference: order.reference,
@@ -40,21 +35,7 @@ export const OrderCard = memo(function OrderCard({ order, debitAccount }: Props)
   };
   return (
     <Card role="group" aria-label={t('detail.title')}>
-      <SplitRow
-        start={
-          <Row>
-            {isExpiringToday ? (
-              <Chip tone="warning" label={t('expiresToday')} />
-            ) : (
-              <OrderStatusChip status={order.status} />
-            )}
-          </Row>
-        }
-        end={<SignatureProgress {...order.signatureProgress} />}
-      />
-      <Heading style={styles.group}>{order.beneficiaryName}</Heading>
-      <HeadlineAmount money={order} />
-      <AppText variant="mono">{formatIban(order.beneficiaryIban)}</AppText>
+      <OrderHeadline order={order} progress={<SignatureProgress {...order.signatureProgress} />} />
       {(verification === 'match' || verification === 'unavailable') && (
         <Row>
           <Chip

@@ -5,7 +5,7 @@ import {
   type OrderDetail,
   type OrderSummary,
 } from '@paraphe/schema';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommentForm } from '../../../hooks/orders/useCommentForm';
 import { useOrderDecision } from '../../../hooks/orders/useOrderDecision';
@@ -44,8 +44,6 @@ export function OrderView({
   const decision = useOrderDecision(order);
   const comment = useCommentForm(order.id);
   const { approval, rejection, orderToReject } = decision;
-  // The card and its warnings are painted first.
-  const isFirstFrame = useDeferredValue(false, true);
   const debitAccount = resource.data?.debitAccount;
   return (
     <>
@@ -58,7 +56,7 @@ export function OrderView({
         {!detail && (
           <ResourceSkeleton resource={{ ...resource, data: detail }} blockHeights={[140, 120]} />
         )}
-        {detail && !isFirstFrame && (
+        {detail && (
           <>
             <CircuitTimeline order={detail} />
             <OrderEvidence
@@ -69,11 +67,7 @@ export function OrderView({
           </>
         )}
       </ScreenContent>
-      <DecisionBar
-        order={order}
-        isDetailLoaded={detail !== undefined && !isFirstFrame}
-        decision={decision}
-      />
+      <DecisionBar order={order} isDetailLoaded={detail !== undefined} decision={decision} />
 
       {approval.confirmation && (
         <ApprovalSheet approval={approval} debitAccount={debitAccount} {...approval.confirmation} />
