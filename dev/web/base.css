@@ -83,3 +83,10 @@ body {
   display: flex !important;
   content-visibility: hidden;
 }
+
+/* A mouse would select a control's label, or leave a caret in it that each layout must place. */
+button,
+[role='tab'],
+[role='checkbox'] {
+  user-select: none;
+}
