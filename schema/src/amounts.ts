@@ -2,18 +2,23 @@ import Big from 'big.js';
 import { z } from 'zod';
 import { currencySchema } from './primitives';
 
-const NORMALISED_AMOUNT = /^-?[1-9]\d*\.\d\d$/;
+/** A leading zero, or the sign of zero. */
+const REDUNDANT_PREFIX = /^(-?0\d|-0\.00)/;
+
+/** `amount` has only zeros after its second decimal, so nothing is rounded. */
+function normaliseAmount(amount: string): string {
+  const pointIndex = amount.indexOf('.');
+  const padded =
+    pointIndex < 0 ? `${amount}.00` : amount.padEnd(pointIndex + 3, '0').slice(0, pointIndex + 3);
+  return REDUNDANT_PREFIX.test(padded) ? sumAmounts([padded]) : padded;
+}
 
 /** Accepts a decimal(18,2) string and normalises it to two decimals. */
 export const amountSchema = z
   .string('expected a decimal string such as "1250.00"')
   .trim()
   .regex(/^-?\d{1,16}(\.\d{1,2}0{0,16})?$/, 'expected at most 16 digits, a point and 2 decimals')
-  .pipe(
-    z
-      .string()
-      .overwrite(amount => (NORMALISED_AMOUNT.test(amount) ? amount : sumAmounts([amount]))),
-  );
+  .pipe(z.string().overwrite(normaliseAmount));
 
 export const positiveAmountSchema = amountSchema.pipe(
   z.string().refine(amount => compareAmounts(amount, '0') > 0, 'must be greater than 0'),
