@@ -13,7 +13,13 @@ const STATUS_TONES: Record<OrderStatus, Tone> = {
   expired: 'neutral',
 };
 
-export function OrderStatusChip({ status }: { status: OrderStatus }): ReactElement {
+interface Props {
+  status: OrderStatus;
+  isDueToday?: boolean;
+}
+
+export function OrderStatusChip({ status, isDueToday }: Props): ReactElement {
   const { t } = useTranslation('orders');
+  if (status === 'pending' && isDueToday) return <Chip tone="warning" label={t('expiresToday')} />;
   return <Chip tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />;
 }

@@ -1,12 +1,9 @@
 import { formatIban, type OrderSummary } from '@paraphe/schema';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { HeadlineAmount } from '../../common/AmountText';
 import { AppText, Heading } from '../../common/AppText';
-import { Chip } from '../../common/Chip';
-import { SplitRow } from '../../common/SplitRow';
 import { Row } from '../../common/Stack';
 import { OrderStatusChip } from '../OrderStatusChip';
 
@@ -18,22 +15,13 @@ interface Props {
 
 /** The top of an order's card: its status, beneficiary, amount and IBAN. */
 export function OrderHeadline({ order, progress }: Props): ReactElement {
-  const { t } = useTranslation('orders');
-  const isExpiringToday = order.executionDate === useCurrentDate() && order.status === 'pending';
+  const isDueToday = order.executionDate === useCurrentDate();
   return (
     <>
-      <SplitRow
-        start={
-          <Row>
-            {isExpiringToday ? (
-              <Chip tone="warning" label={t('expiresToday')} />
-            ) : (
-              <OrderStatusChip status={order.status} />
-            )}
-          </Row>
-        }
-        end={progress}
-      />
+      <Row wrap style={styles.status}>
+        <OrderStatusChip status={order.status} isDueToday={isDueToday} />
+        {progress}
+      </Row>
       <Heading style={styles.beneficiary}>{order.beneficiaryName}</Heading>
       <HeadlineAmount money={order} />
       <AppText variant="mono">{formatIban(order.beneficiaryIban)}</AppText>
@@ -42,5 +30,6 @@ export function OrderHeadline({ order, progress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  status: { justifyContent: 'space-between', rowGap: 2 },
   beneficiary: { marginTop: 6 },
 });
