@@ -28,6 +28,8 @@ export function SheetList<Item>(props: FlatListProps<Item>): ReactElement {
       {...useScrollProps()}
       contentContainerStyle={styles.content}
       windowSize={3}
+      // Android's default can leave rows undrawn under a transform, which the sheet has.
+      removeClippedSubviews={false}
       {...props}
     />
   );
