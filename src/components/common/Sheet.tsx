@@ -107,7 +107,7 @@ export function Sheet(props: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  // Answers the tap at once. The library's overlay fades in only after it has measured the panel.
+  // Drawn in the first frame. The library's overlay fades in only after it has measured the panel.
   scrim: { backgroundColor: 'black', opacity: 0.25 },
   panel: { borderTopLeftRadius: 24, borderTopRightRadius: 24 },
   indicator: { width: 40, height: 4, marginTop: 10, marginBottom: 0 },

@@ -53,10 +53,7 @@ export function OrderView({
       <ScreenContent resource={resource}>
         <OrderCard order={order} debitAccount={detail?.debitAccount} />
         <OrderWarnings order={order} decision={decision} />
-        {!detail && (
-          <ResourceSkeleton resource={{ ...resource, data: detail }} blockHeights={[140, 120]} />
-        )}
-        {detail && (
+        {detail ? (
           <>
             <CircuitTimeline order={detail} />
             <OrderEvidence
@@ -65,6 +62,8 @@ export function OrderView({
               onAddComment={comment.openForm}
             />
           </>
+        ) : (
+          <ResourceSkeleton resource={{ ...resource, data: detail }} blockHeights={[140, 120]} />
         )}
       </ScreenContent>
       <DecisionBar order={order} isDetailLoaded={detail !== undefined} decision={decision} />
