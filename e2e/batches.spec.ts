@@ -38,13 +38,13 @@ test('approves the first 100 of 101 orders in 4 taps plus the proof, with one wr
   await expect(app.getTab('Approvals, 1 to sign')).toBeVisible();
 });
 
-test('lists every order of a 40-order review, with its amount and IBAN, as it scrolls', async ({
+test('lists every order of a 100-order review, with its amount and IBAN, as it scrolls', async ({
   app,
   phone,
   organisation,
   approver,
 }) => {
-  await createOrders(organisation, 40);
+  await createOrders(organisation, 100);
   await phone.launchSignedIn(approver);
   await app.getTab('Approvals').click();
   await app.getButton('Select all').click();
@@ -58,7 +58,7 @@ test('lists every order of a 40-order review, with its amount and IBAN, as it sc
     const text = (await app.sheet.textContent())?.replace(/\s/g, ' ') ?? '';
     for (const [, name] of text.matchAll(paymentLine)) reviewedNames.add(name);
     await app.page.mouse.wheel(0, 400);
-    expect(reviewedNames.size).toBe(40);
+    expect(reviewedNames.size).toBe(100);
   }).toPass({ intervals: [100] });
 });
 
